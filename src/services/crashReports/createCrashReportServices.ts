@@ -1,0 +1,9 @@
+import type { CoreServices } from '../createCoreServices';
+
+export interface CrashReportServices {}
+
+export async function createCrashReportServices(
+  _services: CoreServices,
+): Promise<CrashReportServices> {
+  return {};
+}

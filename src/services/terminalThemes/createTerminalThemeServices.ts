@@ -1,0 +1,9 @@
+import type { CoreServices } from '../createCoreServices';
+
+export interface TerminalThemeServices {}
+
+export async function createTerminalThemeServices(
+  _services: CoreServices,
+): Promise<TerminalThemeServices> {
+  return {};
+}

@@ -1,0 +1,1 @@
+export const CONTAINER_ERROR_MESSAGES = {} as const;

@@ -1,0 +1,1 @@
+export const KEY_ERROR_MESSAGES = {} as const;

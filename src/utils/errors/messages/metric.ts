@@ -1,0 +1,1 @@
+export const METRIC_ERROR_MESSAGES = {} as const;

@@ -1,0 +1,1 @@
+export const REMOTE_ERROR_MESSAGES = {} as const;

@@ -1,0 +1,1 @@
+export const SERVER_ERROR_MESSAGES = {} as const;

@@ -1,0 +1,1 @@
+export const SNIPPET_ERROR_MESSAGES = {} as const;

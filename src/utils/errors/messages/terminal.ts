@@ -1,0 +1,1 @@
+export const TERMINAL_ERROR_MESSAGES = {} as const;

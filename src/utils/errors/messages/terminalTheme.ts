@@ -1,0 +1,1 @@
+export const TERMINAL_THEME_ERROR_MESSAGES = {} as const;
