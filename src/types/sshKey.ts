@@ -26,10 +26,11 @@ export interface SshKeyPair {
 export interface SshKeyCodec {
   /** Generates an ed25519 key. */
   generateKey(comment: string): Promise<SshKeyPair>;
-  /** `onProgress` receives the finished fraction of the passphrase's key derivation. */
+  /** `onProgress` receives the finished fraction of the passphrase's key derivation; `signal` cancels it. */
   importKey(
     text: string,
     passphrase?: string,
     onProgress?: (fraction: number) => void,
+    signal?: AbortSignal,
   ): Promise<SshKeyPair>;
 }
