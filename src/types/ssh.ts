@@ -77,9 +77,12 @@ export interface SshConnection {
   openShell(options: ShellOptions, listener: ChannelListener): Promise<SshChannel>;
   /** Resolves after the server has accepted the command. */
   openExec(command: string, listener: ChannelListener): Promise<SshChannel>;
-  openSftp(): Promise<SftpClient>;
+  /** `onClose` is called if the SFTP channel ends, which it can do while the connection lives. */
+  openSftp(onClose?: () => void): Promise<SftpClient>;
   /** Resolves the duration of one round trip in milliseconds. */
   measureLatency(): Promise<number>;
+  /** Shows that a link is alive while a transfer delays the reply to `measureLatency`. */
+  getReceivedByteCount?(): number;
   close(): void;
 }
 
