@@ -47,8 +47,8 @@ function checkConsistency(crypto: KeyCrypto, key: PrivateKey): boolean {
     }
     case 'ecdsa': {
       const ecdh = crypto.createECDH(key.curve.openSslName);
-      ecdh.setPrivateKey(encodeUnsignedInteger(key.scalar));
-      return toHex(ecdh.getPublicKey()) === toHex(key.publicPoint);
+      ecdh.setPrivateKey(toHex(encodeUnsignedInteger(key.scalar)), 'hex');
+      return ecdh.getPublicKey('hex') === toHex(key.publicPoint);
     }
   }
 }

@@ -14,9 +14,7 @@ export function getAlgorithmName(key: PublicKey): string {
 }
 
 export function countModulusBits(modulus: bigint): number {
-  // Converting to binary takes four times as long on Hermes.
-  const hex = modulus.toString(16);
-  return (hex.length - 1) * 4 + parseInt(hex[0], 16).toString(2).length;
+  return modulus.toString(2).length;
 }
 
 export function encodePublicKeyBlob(key: PublicKey): Uint8Array {

@@ -22,11 +22,11 @@ const AES_BLOCK_BYTES = 16;
 const MAC_KEY_BYTES = 32;
 const BYTES_PER_LINE = 48;
 
-// No pattern relies on line breaks, which may have become spaces.
+// No pattern relies on line breaks, which pasting may have replaced or removed.
 const VERSION_PATTERN = /^PuTTY-User-Key-File-([23]):/;
 const COMMENT_PATTERN = /Comment:(.*?)(?:$|Public-Lines:)/m;
-const PUBLIC_LINES_PATTERN = /Public-Lines:\s*(\d{1,4})([^:]*?)(?:Key-Derivation|Private-Lines):/;
-const PRIVATE_LINES_PATTERN = /Private-Lines:\s*(\d{1,4})([^:]*?)Private-MAC:/;
+const PUBLIC_LINES_PATTERN = /Public-Lines:([^:]*?)(?:Key-Derivation|Private-Lines):/;
+const PRIVATE_LINES_PATTERN = /Private-Lines:([^:]*?)Private-MAC:/;
 
 /**
  * Validates the private values against the public key instead of checking Private-MAC. The MAC
@@ -55,7 +55,9 @@ export async function decodePuttyKey(context: ImportContext, text: string): Prom
 }
 
 function readHeader(text: string, name: string): string {
-  const match = new RegExp(`${name}:\\s*([\\w-]+)`).exec(text);
+  const match = new RegExp(`${name}:\\s*([\\w-]+?)(?=[^\\w-]|Comment:|Argon2-|Private-)`).exec(
+    text,
+  );
   if (!match) {
     throw new AppError('keyTruncated', `PuTTY key has no ${name} header`);
   }
@@ -67,11 +69,13 @@ function readBlob(text: string, pattern: RegExp): Uint8Array {
   if (!match) {
     throw new AppError('keyTruncated', `PuTTY key does not match ${pattern.source}`);
   }
-  const [, declaredLineCount, base64Lines] = match;
-  const blob = decodeBase64Lines(base64Lines);
+  // The base64 is padded to groups of 4 characters, so the remainder is the line count.
+  const characters = match[1].replace(/[^A-Za-z0-9+/=]/g, '');
+  const declaredLineCount = characters.slice(0, characters.length % 4);
+  const blob = decodeBase64Lines(characters.slice(declaredLineCount.length));
   const lineCount = Math.ceil(blob.length / BYTES_PER_LINE);
-  if (lineCount < Number(declaredLineCount)) {
-    throw new AppError('keyTruncated', `expected ${declaredLineCount} lines, found ${lineCount}`);
+  if (lineCount !== Number(declaredLineCount)) {
+    throw new AppError('keyTruncated', `lineCount ${lineCount} differs from its header`);
   }
   return blob;
 }

@@ -13,8 +13,8 @@ export interface KeyCrypto {
     iv: Uint8Array,
   ): { setAutoPadding(isEnabled: boolean): unknown; update(data: Uint8Array): Uint8Array };
   createECDH(curveName: string): {
-    setPrivateKey(scalar: Uint8Array): void;
-    getPublicKey(): Uint8Array;
+    setPrivateKey(scalar: string, encoding: 'hex'): void;
+    getPublicKey(encoding: 'hex'): unknown;
   };
   createPrivateKey(input: { key: string; format: 'pem'; passphrase?: string }): PrivateKeyObject;
 }
