@@ -15,6 +15,3 @@ runtime.TextDecoder ??= TextDecoder;
 // @xterm/headless calls string methods on both at import.
 runtime.navigator.userAgent ??= 'ReactNative';
 runtime.navigator.platform ??= 'iOS';
-
-// ssh2 and its streams defer their callbacks with `process.nextTick`.
-process.nextTick ??= (callback, ...parameters) => queueMicrotask(() => callback(...parameters));
