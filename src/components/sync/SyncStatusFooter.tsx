@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function SyncStatusFooter(_props: { isCompact: boolean }): ReactNode {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function UnreadableRecordsNotice(_props: { collection: unknown }): ReactNode {
+  return null;
+}

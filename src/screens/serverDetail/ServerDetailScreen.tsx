@@ -1,0 +1,95 @@
+import ServerOff from 'lucide-react-native/icons/server-off';
+import { useState, type ComponentType, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ConnectionBanner } from '../../components/connection/ConnectionBanner';
+import { EmptyState, Screen, TitleBar } from '../../components/ui';
+import { useIsVisible, VisibilityContext } from '../../hooks/useIsVisible';
+import { useRecord } from '../../hooks/useRecords';
+import { useServices } from '../../hooks/useServices';
+import { BackButton } from '../../navigation/NavigationButtons';
+import type { ScreenProps, ServerTab } from '../../navigation/routes';
+import { ContainersTab } from '../containers/ContainersTab';
+import { AiTab } from '../diagnose/AiTab';
+import { FilesTab } from '../files/FilesTab';
+import { MetricsTab } from '../metrics/MetricsTab';
+import { TerminalTab } from '../terminal/TerminalTab';
+import { SERVER_TABS, ServerTitleBar } from './ServerTitleBar';
+import { createTitleBarSlots, TitleBarSlotsContext } from './titleBarSlots';
+
+/** Each entry is a function, so that a tab's code loads when the tab first opens. */
+const TAB_COMPONENT_GETTERS: Record<ServerTab, () => ComponentType<{ serverId: string }>> = {
+  terminal: () => TerminalTab,
+  metrics: () => MetricsTab,
+  files: () => FilesTab,
+  containers: () => ContainersTab,
+  ai: () => AiTab,
+};
+
+interface TabPageProps {
+  serverId: string;
+  tab: ServerTab;
+  isActive: boolean;
+}
+
+/** Mounts a tab when it first becomes active, and keeps its state while it is hidden. */
+function TabPage({ serverId, tab, isActive }: TabPageProps): ReactNode {
+  const isScreenVisible = useIsVisible();
+  const [wasOpened, setWasOpened] = useState(isActive);
+  if (isActive && !wasOpened) {
+    setWasOpened(true);
+  }
+  if (!wasOpened) {
+    return null;
+  }
+  const TabComponent = TAB_COMPONENT_GETTERS[tab]();
+  return (
+    <View style={isActive ? styles.activePage : styles.hiddenPage}>
+      <VisibilityContext value={isScreenVisible && isActive}>
+        <TabComponent serverId={serverId} />
+      </VisibilityContext>
+    </View>
+  );
+}
+
+export function ServerDetailScreen({ route, navigation }: ScreenProps<'ServerDetail'>): ReactNode {
+  const { serverId, tab: activeTab = 'terminal' } = route.params;
+  const server = useRecord(useServices().servers, serverId);
+  const [titleBarSlots] = useState(createTitleBarSlots);
+
+  if (!server) {
+    return (
+      <Screen titleBar={<TitleBar title="Server" leading={<BackButton />} />}>
+        <EmptyState
+          icon={ServerOff}
+          tone="neutral"
+          title="This server was deleted"
+          message="It was removed here or on another of your devices."
+        />
+      </Screen>
+    );
+  }
+  return (
+    <TitleBarSlotsContext value={titleBarSlots}>
+      <Screen
+        key={serverId}
+        titleBar={
+          <ServerTitleBar
+            server={server}
+            activeTab={activeTab}
+            onSelectTab={tab => navigation.setParams({ tab })}
+          />
+        }
+      >
+        <ConnectionBanner serverId={serverId} />
+        {SERVER_TABS.map(({ value }) => (
+          <TabPage key={value} serverId={serverId} tab={value} isActive={value === activeTab} />
+        ))}
+      </Screen>
+    </TitleBarSlotsContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  activePage: { flex: 1 },
+  hiddenPage: { display: 'none' },
+});

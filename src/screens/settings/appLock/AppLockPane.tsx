@@ -1,0 +1,9 @@
+import type { ReactNode } from 'react';
+
+export function useAppLockSummary(): string {
+  return '';
+}
+
+export function AppLockPane(): ReactNode {
+  return null;
+}

@@ -1,0 +1,9 @@
+import type { ReactNode } from 'react';
+
+export function useSyncSummary(): string {
+  return '';
+}
+
+export function SyncPane(): ReactNode {
+  return null;
+}

@@ -1,0 +1,9 @@
+import type { ReactNode } from 'react';
+
+export function useTerminalThemeSummary(): string {
+  return '';
+}
+
+export function TerminalThemePane(): ReactNode {
+  return null;
+}
