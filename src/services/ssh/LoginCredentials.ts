@@ -2,7 +2,7 @@ import type { Server } from '../../types/server';
 import type { AuthenticationChallenge } from '../../types/ssh';
 import { AppError } from '../../utils/errors/AppError';
 import type { CoreServices } from '../createCoreServices';
-import { isPasswordPrompt } from './passwordPrompt';
+import { isCodePrompt, isPasswordPrompt } from './passwordPrompt';
 import type { PromptRequest } from './PromptQueue';
 
 /** Supplies the credentials of one login: saved ones where they apply, otherwise the user's answers. */
@@ -61,7 +61,13 @@ export class LoginCredentials {
       return [];
     }
     const { name: serverName, username } = this.server;
-    return this.askUser({ kind: 'challenge', serverName, username, challenge });
+    const answers = await this.askUser({ kind: 'challenge', serverName, username, challenge });
+    // Authenticator apps display and copy a code as "123 456".
+    return answers.map((answer, index) =>
+      isCodePrompt(challenge.prompts[index]) && /^[\d\s]+$/.test(answer)
+        ? answer.replace(/\s/g, '')
+        : answer,
+    );
   }
 
   /** Resolves the saved password only once: a server that asks again has rejected it. */

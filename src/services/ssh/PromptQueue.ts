@@ -10,7 +10,6 @@ interface PromptAccount {
 
 export interface HostKeyRequest {
   kind: 'hostKey';
-  serverName: string;
   endpoint: SshEndpoint;
   hostKey: HostKey;
   /** The stored key that `hostKey` differs from, or null on first use. */

@@ -1,5 +1,5 @@
 import type { KnownHost } from '../../types/knownHost';
-import type { Server } from '../../types/server';
+import { SERVER_DEFAULTS, type Server } from '../../types/server';
 import type { SshEndpoint } from '../../types/ssh';
 import { AppError } from '../../utils/errors/AppError';
 
@@ -13,6 +13,11 @@ interface ServerLookup {
 /** Returns `hostname:port`, with brackets around an IPv6 address. */
 export function formatEndpoint({ hostname, port }: SshEndpoint): string {
   return hostname.includes(':') ? `[${hostname}]:${port}` : `${hostname}:${port}`;
+}
+
+/** Like `formatEndpoint`, without the default port. */
+export function formatAddress(endpoint: SshEndpoint): string {
+  return endpoint.port === SERVER_DEFAULTS.port ? endpoint.hostname : formatEndpoint(endpoint);
 }
 
 /** Returns the jump hosts of `server`, outermost first. Throws if one is missing or they loop. */

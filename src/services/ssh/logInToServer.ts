@@ -42,8 +42,7 @@ async function verifyHostKey(
     return;
   }
   try {
-    const serverName = server.name;
-    await askUser({ kind: 'hostKey', serverName, endpoint: identity, hostKey, knownHost });
+    await askUser({ kind: 'hostKey', endpoint: identity, hostKey, knownHost });
   } catch (error) {
     if (!knownHost) {
       throw error;

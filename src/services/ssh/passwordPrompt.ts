@@ -11,3 +11,8 @@ const PASSWORD_PROMPT_PATTERN =
 export function isPasswordPrompt(prompt: AuthenticationChallenge['prompts'][number]): boolean {
   return !prompt.isEchoed && PASSWORD_PROMPT_PATTERN.test(prompt.text.trim());
 }
+
+/** Returns whether a keyboard-interactive prompt asks for a one-time code. */
+export function isCodePrompt(prompt: AuthenticationChallenge['prompts'][number]): boolean {
+  return !isPasswordPrompt(prompt) && /code|token|otp|one-time|second factor/i.test(prompt.text);
+}
