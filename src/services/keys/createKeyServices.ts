@@ -1,11 +1,16 @@
 import type { CoreServices } from '../createCoreServices';
-import type { SshServices } from '../ssh/createSshServices';
 import type { RemoteServices } from '../remote/createRemoteServices';
+import type { SshServices } from '../ssh/createSshServices';
+import { KeyInstaller } from './KeyInstaller';
+import { KeyLibrary } from './KeyLibrary';
 
-export interface KeyServices {}
+export interface KeyServices {
+  keys: KeyLibrary;
+  keyInstaller: KeyInstaller;
+}
 
 export async function createKeyServices(
-  _services: CoreServices & SshServices & RemoteServices,
+  services: CoreServices & SshServices & RemoteServices,
 ): Promise<KeyServices> {
-  return {};
+  return { keys: new KeyLibrary(services), keyInstaller: new KeyInstaller(services) };
 }

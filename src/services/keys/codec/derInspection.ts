@@ -41,9 +41,6 @@ export function assertPkcs8EncryptionSupported(der: Uint8Array): void {
 
 /** Returns null for a scheme that needs OpenSSL's legacy provider. */
 function readDerivationCost(reader: BerReader): number | null {
-  // BerReader.readInt wraps at 32 bits.
-  const readInteger = (): number =>
-    parseInt(reader.readString(Ber.Integer, true).toString('hex'), 16);
   reader.readSequence();
   const schemeOid = enterAlgorithmParameters(reader);
   const derivationOid = schemeOid === PBES2_OID ? enterAlgorithmParameters(reader) : schemeOid;
@@ -51,16 +48,21 @@ function readDerivationCost(reader: BerReader): number | null {
   switch (derivationOid) {
     case PBKDF2_OID:
     case PKCS12_3DES_OID:
-      return readInteger();
+      return readInteger(reader);
     case SCRYPT_OID:
-      return readInteger() * readInteger() * readInteger();
+      return readInteger(reader) * readInteger(reader) * readInteger(reader);
     default:
       return null;
   }
 }
 
+/** `BerReader.readInt` would wrap at 32 bits. */
+function readInteger(reader: BerReader): number {
+  return parseInt(reader.readString(Ber.Integer, true)?.toString('hex') ?? '0', 16);
+}
+
 /** Returns the OID of an AlgorithmIdentifier, and leaves `reader` at its first parameter. */
-function enterAlgorithmParameters(reader: BerReader): string {
+function enterAlgorithmParameters(reader: BerReader): string | null {
   reader.readSequence();
   const oid = reader.readOID();
   reader.readSequence();

@@ -3,9 +3,9 @@ import type { EcdsaCurve, PublicKey } from './types';
 import { encodeFields, WireReader } from './wireFormat';
 
 export const ECDSA_CURVES: EcdsaCurve[] = [
-  { sshName: 'nistp256', jwkName: 'P-256', openSslName: 'prime256v1', bitCount: 256 },
-  { sshName: 'nistp384', jwkName: 'P-384', openSslName: 'secp384r1', bitCount: 384 },
-  { sshName: 'nistp521', jwkName: 'P-521', openSslName: 'secp521r1', bitCount: 521 },
+  { sshName: 'nistp256', jwkName: 'P-256', openSslName: 'prime256v1' },
+  { sshName: 'nistp384', jwkName: 'P-384', openSslName: 'secp384r1' },
+  { sshName: 'nistp521', jwkName: 'P-521', openSslName: 'secp521r1' },
 ];
 
 /** Returns the first word of the key's `authorized_keys` line. */

@@ -35,7 +35,6 @@ export interface EcdsaCurve {
   sshName: string;
   jwkName: string;
   openSslName: string;
-  bitCount: number;
 }
 
 export interface Ed25519Key {

@@ -25,11 +25,11 @@ export const KEY_ERROR_MESSAGES = {
   },
   keyPassphraseRequired: {
     title: 'This key has a passphrase',
-    message: 'Enter it to unlock the key.',
+    message: 'Enter the passphrase to unlock this key.',
   },
   keyPassphraseWrong: {
     title: 'Wrong passphrase',
-    message: 'That passphrase doesn’t unlock this key.',
+    message: 'That passphrase is wrong. Check it and try again.',
   },
   keyTypeUnsupported: {
     title: 'This type of key isn’t supported',
@@ -48,4 +48,13 @@ export const KEY_ERROR_MESSAGES = {
     message: 'Save a copy with the default passphrase settings of ssh-keygen or PuTTYgen.',
   },
   keyDuplicate: { title: 'You already have this key', message: '' },
+  keyInstallFailed: {
+    title: 'Couldn’t add the key',
+    message: 'The server didn’t allow a change to ~/.ssh/authorized_keys.',
+  },
+  keyInstalledButRefused: {
+    title: 'The key is installed, but the server refused it',
+    message:
+      'Key logins may be turned off, the server may read keys from another file, or the home folder may be writable by others.',
+  },
 } as const;
