@@ -1,3 +1,4 @@
+import { argon2id } from '@noble/hashes/argon2.js';
 import nodeCrypto from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
@@ -13,6 +14,7 @@ import {
 } from '../../../test/support/keyFiles';
 import type { KeyFile } from '../../../test/support/keyFiles';
 import { createTemporaryDirectory } from '../../../test/support/temporaryDirectory';
+import type { NativeArgon2 } from './codec/types';
 import { createSshKeyCodec } from './sshKeyCodec';
 
 const codec = createSshKeyCodec(nodeCrypto);
@@ -148,6 +150,31 @@ describeIfAvailable(['ssh-keygen', 'openssl', 'puttygen'], 'importKey', () => {
 
       await expect(result).rejects.toMatchObject({ code: 'cancelled' });
     });
+  });
+
+  test('derives a PuTTY key with the injected Argon2', async () => {
+    const keyFile = generateWithPuttygen(`-t ed25519 ${FAST_PUTTY_OPTIONS}`, passphrase);
+    const nativeArgon2 = jest.fn<void, Parameters<NativeArgon2>>(
+      (_variant, parameters, callback) => {
+        const {
+          message,
+          nonce,
+          memory: m,
+          passes: t,
+          parallelism: p,
+          tagLength: dkLen,
+        } = parameters;
+        callback(null, argon2id(message, nonce, { m, t, p, dkLen }));
+      },
+    );
+
+    const keyPair = await createSshKeyCodec(nodeCrypto, nativeArgon2).importKey(
+      keyFile.text,
+      passphrase,
+    );
+
+    expect(nativeArgon2.mock.calls[0][0]).toBe('argon2id');
+    expect(keyPair.publicKey).toBe(keyFile.publicKey);
   });
 
   test('lets timers run between bcrypt rounds', async () => {

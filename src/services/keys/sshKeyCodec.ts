@@ -8,7 +8,7 @@ import { decodeOpenSshKey, encodeOpenSshKey, OPENSSH_PEM_LABEL } from './codec/o
 import { decodePemKey } from './codec/pemFormat';
 import { countModulusBits, encodePublicKeyBlob, getAlgorithmName } from './codec/publicKeyBlob';
 import { decodePuttyKey } from './codec/puttyFormat';
-import type { DecodedKey, ImportContext, KeyCrypto, PrivateKey } from './codec/types';
+import type { DecodedKey, ImportContext, KeyCrypto, NativeArgon2, PrivateKey } from './codec/types';
 
 /** A 16,384-bit RSA key, the largest that OpenSSH accepts, takes 13 KB. */
 export const MAX_KEY_TEXT_LENGTH = 64 * 1024;
@@ -17,8 +17,11 @@ const MIN_RSA_BITS = 1024;
 /** Keeps the `authorized_keys` line well below the 3,000 characters that Dropbear reads. */
 const MAX_COMMENT_LENGTH = 200;
 
-/** `crypto` is `node:crypto` or react-native-quick-crypto. */
-export function createSshKeyCodec(crypto: KeyCrypto): SshKeyCodec {
+/**
+ * `crypto` is `node:crypto` or react-native-quick-crypto. Without `nativeArgon2`, Argon2 runs in
+ * JavaScript, which takes Hermes over 20 s for a default PuTTY key.
+ */
+export function createSshKeyCodec(crypto: KeyCrypto, nativeArgon2?: NativeArgon2): SshKeyCodec {
   return {
     async generateKey(comment) {
       const seed = Uint8Array.from(crypto.randomBytes(ED25519_SEED_BYTES));
@@ -33,7 +36,10 @@ export function createSshKeyCodec(crypto: KeyCrypto): SshKeyCodec {
           `text length ${text.length} exceeds ${MAX_KEY_TEXT_LENGTH}`,
         );
       }
-      const decodedKey = await decodeKey({ crypto, passphrase, onProgress, signal }, text);
+      const decodedKey = await decodeKey(
+        { crypto, nativeArgon2, passphrase, onProgress, signal },
+        text,
+      );
       assertKeySizeSupported(decodedKey.key);
       return encodeKeyPair(crypto, decodedKey);
     },

@@ -1,4 +1,3 @@
-import { argon2dAsync, argon2iAsync, argon2idAsync } from '@noble/hashes/argon2.js';
 import { hash as writeBcryptHash } from 'bcrypt-pbkdf';
 import { concatenateBytes, encodeUtf8 } from '../../../utils/bytes';
 import { AppError } from '../../../utils/errors/AppError';
@@ -8,21 +7,6 @@ import { encodeFields } from './wireFormat';
 /** ssh-keygen's default is 16 or 24 rounds, and hardening guides suggest 100. */
 const MAX_BCRYPT_ROUNDS = 1000;
 const BCRYPT_HASH_BYTES = 32;
-/** PuTTYgen's default is 8 MiB. iOS ends an app that allocates too much. */
-const MAX_ARGON2_MEMORY_KIB = 256 * 1024;
-/** Memory times passes. About 15 times what PuTTYgen chooses on a fast computer. */
-const MAX_ARGON2_WORK_KIB = 4 * 1024 * 1024;
-/** A yield waits for the next frame on the device, so shorter slices would be mostly idle. */
-const ARGON2_SLICE_MS = 50;
-const ARGON2_PROGRESS_STEP = 0.01;
-
-export interface Argon2Parameters {
-  variant: string;
-  salt: Uint8Array;
-  memoryKib: number;
-  passCount: number;
-  laneCount: number;
-}
 
 export function requirePassphrase({ passphrase }: ImportContext): string {
   if (!passphrase) {
@@ -90,47 +74,7 @@ export async function deriveBcryptKey(
   return output.subarray(0, byteCount);
 }
 
-export async function deriveArgon2Key(
-  context: ImportContext,
-  { variant, salt, memoryKib, passCount, laneCount }: Argon2Parameters,
-  byteCount: number,
-): Promise<Uint8Array> {
-  if (memoryKib > MAX_ARGON2_MEMORY_KIB || memoryKib * passCount > MAX_ARGON2_WORK_KIB) {
-    throw new AppError(
-      'keyDerivationTooCostly',
-      `Argon2 memoryKib ${memoryKib} with passCount ${passCount} exceeds the limit`,
-    );
-  }
-  let reportedFraction = 0;
-  return selectArgon2Function(variant)(encodeUtf8(requirePassphrase(context)), salt, {
-    m: memoryKib,
-    t: passCount,
-    p: laneCount,
-    dkLen: byteCount,
-    asyncTick: ARGON2_SLICE_MS,
-    onProgress: fraction => {
-      if (fraction === 1 || fraction - reportedFraction >= ARGON2_PROGRESS_STEP) {
-        reportedFraction = fraction;
-        reportProgress(context, fraction);
-      }
-    },
-  });
-}
-
-function selectArgon2Function(variant: string): typeof argon2idAsync {
-  switch (variant) {
-    case 'Argon2id':
-      return argon2idAsync;
-    case 'Argon2i':
-      return argon2iAsync;
-    case 'Argon2d':
-      return argon2dAsync;
-    default:
-      throw new AppError('keyFormatUnsupported', `unsupported key derivation ${variant}`);
-  }
-}
-
-function reportProgress({ onProgress, signal }: ImportContext, fraction: number): void {
+export function reportProgress({ onProgress, signal }: ImportContext, fraction: number): void {
   if (signal?.aborted) {
     throw new AppError('cancelled', 'key derivation was aborted');
   }

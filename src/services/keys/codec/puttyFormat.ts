@@ -2,13 +2,8 @@ import { fromHex } from '@exodus/bytes/hex.js';
 import { z } from 'zod';
 import { concatenateBytes, encodeUtf8 } from '../../../utils/bytes';
 import { AppError } from '../../../utils/errors/AppError';
-import {
-  calculateDigest,
-  decryptBlocks,
-  deriveArgon2Key,
-  requirePassphrase,
-} from './keyDecryption';
-import type { Argon2Parameters } from './keyDecryption';
+import { deriveArgon2Key, type Argon2Parameters } from './argon2';
+import { calculateDigest, decryptBlocks, requirePassphrase } from './keyDecryption';
 import { decodeBase64Lines } from './keyText';
 import { assertKeyConsistent, ED25519_SEED_BYTES } from './keyValidation';
 import { decodePublicKeyBlob } from './publicKeyBlob';
@@ -133,7 +128,7 @@ async function deriveVersion3Secret(context: ImportContext, text: string): Promi
 /** The lower bounds are those of RFC 9106, section 3.1. */
 const argon2ParametersSchema = z
   .object({
-    variant: z.string(),
+    variant: z.enum(['argon2d', 'argon2i', 'argon2id']),
     salt: z
       .string()
       .regex(/^([0-9a-f]{2}){8,64}$/i)
@@ -146,7 +141,7 @@ const argon2ParametersSchema = z
 
 function readArgon2Parameters(text: string): Argon2Parameters {
   const result = argon2ParametersSchema.safeParse({
-    variant: readHeader(text, 'Key-Derivation'),
+    variant: readHeader(text, 'Key-Derivation').toLowerCase(),
     salt: readHeader(text, 'Argon2-Salt'),
     memoryKib: readHeader(text, 'Argon2-Memory'),
     passCount: readHeader(text, 'Argon2-Passes'),

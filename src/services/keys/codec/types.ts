@@ -24,8 +24,25 @@ export interface PrivateKeyObject {
   export(options: { format: 'jwk' }): PrivateJwk;
 }
 
+export type Argon2Variant = 'argon2d' | 'argon2i' | 'argon2id';
+
+/** react-native-quick-crypto's `argon2`, which runs on another thread. Node 20 has none. */
+export type NativeArgon2 = (
+  variant: Argon2Variant,
+  parameters: {
+    message: Uint8Array;
+    nonce: Uint8Array;
+    parallelism: number;
+    tagLength: number;
+    memory: number;
+    passes: number;
+  },
+  callback: (error: Error | null, derivedKey: Uint8Array) => void,
+) => void;
+
 export interface ImportContext {
   crypto: KeyCrypto;
+  nativeArgon2?: NativeArgon2;
   passphrase?: string;
   onProgress?: (fraction: number) => void;
   signal?: AbortSignal;
