@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement, ReactNode } from 'react';
 import { useIsVisible, VisibilityContext } from '../hooks/useIsVisible';
+import { KeyDetailScreen } from '../screens/keys/KeyDetailScreen';
 import { KeysScreen } from '../screens/keys/KeysScreen';
 import { ServerDetailScreen } from '../screens/serverDetail/ServerDetailScreen';
 import { ServerEditorScreen } from '../screens/servers/ServerEditorScreen';
@@ -47,6 +48,7 @@ export function RootNavigator(): ReactNode {
       <Stack.Screen name="SshConfigImport" getComponent={() => SshConfigImportScreen} />
       <Stack.Screen name="SnippetEditor" getComponent={() => SnippetEditorScreen} />
       <Stack.Screen name="BatchRun" getComponent={() => BatchRunScreen} />
+      <Stack.Screen name="KeyDetail" getComponent={() => KeyDetailScreen} />
       <Stack.Screen name="SettingsSection" getComponent={() => SettingsSectionScreen} />
       <Stack.Screen name="ProviderEditor" getComponent={() => ProviderEditorScreen} />
       <Stack.Screen name="ThemeEditor" getComponent={() => ThemeEditorScreen} />

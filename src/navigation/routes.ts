@@ -23,6 +23,7 @@ export type RouteParams = {
   SnippetEditor: { snippetId?: string; startsWithAi?: boolean };
   BatchRun: { runId: string };
   Keys: undefined;
+  KeyDetail: { keyId: string };
   Settings: { sectionId?: SettingsSectionId } | undefined;
   SettingsSection: { sectionId: SettingsSectionId };
   ProviderEditor: { providerId?: string };

@@ -1,9 +1,12 @@
 import nodeCrypto from 'node:crypto';
 import initSqlJs from 'sql.js';
+import { FakeSshTransport } from '../../dev/demoServer/FakeSshTransport';
 import { FakeDevice } from '../../dev/standIns/fakeDevice';
 import { FakeKeychain } from '../../dev/standIns/FakeKeychain';
 import { MemoryKeyValueStore } from '../../dev/standIns/MemoryKeyValueStore';
+import { MemorySyncStore } from '../../dev/standIns/MemorySyncStore';
 import { SqlJsDatabase } from '../../dev/standIns/SqlJsDatabase';
+import { createSshKeyCodec } from '../../src/services/keys/sshKeyCodec';
 import type { WebCrypto } from '../../src/types/crypto';
 import type { PlatformServices } from '../../src/types/platformServices';
 import { FetchStreamClient } from './FetchStreamClient';
@@ -17,6 +20,9 @@ export async function openTestDatabase(fileBytes?: Uint8Array) {
 async function createDefaultPlatform() {
   return {
     ...new FakeDevice(),
+    sshTransport: new FakeSshTransport(),
+    sshKeyCodec: createSshKeyCodec(nodeCrypto),
+    syncStore: new MemorySyncStore(),
     http: new FetchStreamClient(),
     crypto: nodeCrypto.webcrypto as WebCrypto,
     database: await openTestDatabase(),

@@ -1,0 +1,3 @@
+import type { AppServices } from '../../src/services/createAppServices';
+
+export async function seedMetrics(_services: AppServices): Promise<void> {}

@@ -1,0 +1,31 @@
+import { FakeClipboard, FakeSystemActions } from '../standIns/fakeDevice';
+import { downloadFile } from './downloadFile';
+
+/** Uses the system clipboard. An automated browser shares that between tests, so it uses `text`. */
+export class BrowserClipboard extends FakeClipboard {
+  getText(): Promise<string> {
+    return navigator.webdriver ? super.getText() : navigator.clipboard.readText();
+  }
+
+  setText(text: string): void {
+    super.setText(text);
+    if (!navigator.webdriver) {
+      void navigator.clipboard.writeText(text);
+    }
+  }
+}
+
+/** Opens links in a new tab, except in an automated browser, and downloads shared text. */
+export class BrowserSystemActions extends FakeSystemActions {
+  openUrl(url: string): Promise<void> {
+    if (!navigator.webdriver) {
+      window.open(url, '_blank', 'noopener');
+    }
+    return super.openUrl(url);
+  }
+
+  shareText(text: string): Promise<void> {
+    downloadFile('shared.txt', text);
+    return super.shareText(text);
+  }
+}
