@@ -82,7 +82,7 @@ export interface SshConnection {
   /** Resolves the duration of one round trip in milliseconds. */
   measureLatency(): Promise<number>;
   /** Shows that a link is alive while a transfer delays the reply to `measureLatency`. */
-  getReceivedByteCount?(): number;
+  getReceivedByteCount?(): Promise<number>;
   close(): void;
 }
 

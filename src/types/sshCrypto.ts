@@ -2,7 +2,7 @@ import type * as NodeCrypto from 'node:crypto';
 
 /**
  * The part of `node:crypto` that ssh2 calls, with Node's behaviour: lowercase cipher and hash names
- * (`aes-128-gcm`, `sha256`), and DER output as a Buffer.
+ * (`aes-128-gcm`, `sha256`).
  */
 export type SshCrypto = Pick<
   typeof NodeCrypto,
@@ -18,10 +18,8 @@ export type SshCrypto = Pick<
   | 'createSign'
   | 'createVerify'
   | 'diffieHellman'
-  | 'generateKeyPair'
   | 'generateKeyPairSync'
   | 'getCiphers'
-  | 'getCurves'
   | 'getHashes'
   | 'randomBytes'
   | 'randomFillSync'

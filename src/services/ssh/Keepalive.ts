@@ -55,16 +55,25 @@ export class Keepalive {
   }
 
   private startTimeout(timeoutMs: number): void {
+    const request = this.currentRequest;
+    const initialByteCount = this.readByteCount();
     clearTimeout(this.timer);
-    const initialByteCount = this.connection.getReceivedByteCount?.();
-    this.timer = setTimeout(() => {
-      if (this.connection.getReceivedByteCount?.() === initialByteCount) {
-        this.stop();
-        this.listener.onFailure();
-      } else {
+    this.timer = setTimeout(async () => {
+      const hasReceivedBytes = (await this.readByteCount()) !== (await initialByteCount);
+      if (this.currentRequest !== request) {
+        return;
+      }
+      if (hasReceivedBytes) {
         // The link is alive, and the reply is queued behind a transfer.
         this.startTimeout(KEEPALIVE_TIMEOUT_MS);
+      } else {
+        this.stop();
+        this.listener.onFailure();
       }
     }, timeoutMs);
+  }
+
+  private async readByteCount(): Promise<number> {
+    return this.connection.getReceivedByteCount?.() ?? 0;
   }
 }

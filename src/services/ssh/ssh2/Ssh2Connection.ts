@@ -97,7 +97,7 @@ export class Ssh2Connection implements SshConnection {
     return performance.now() - startTime;
   }
 
-  getReceivedByteCount(): number {
+  async getReceivedByteCount(): Promise<number> {
     return this.receivedByteCount;
   }
 
