@@ -1,0 +1,138 @@
+import { createStore } from 'zustand/vanilla';
+import { clampNumber } from '../../../utils/clampNumber';
+import { ListenerSet } from '../../../utils/ListenerSet';
+import { readRangeText } from '../emulator/bufferText';
+import { LineAnchor } from '../emulator/LineAnchor';
+import type { TerminalEmulator } from '../emulator/TerminalEmulator';
+import type { CellPosition, CellRange } from '../types';
+
+interface ViewportState {
+  isAtEnd: boolean;
+  hasSelection: boolean;
+}
+
+interface Selection {
+  /** `range` and `viewportLineIndex` are relative to the anchor's creation. */
+  anchor: LineAnchor;
+  range: CellRange;
+  /** The viewport stays here, so that new output does not carry the selection away. */
+  viewportLineIndex: number;
+}
+
+/** Which lines of a terminal are in view, and which cells are selected. */
+export class TerminalViewport {
+  readonly store = createStore<ViewportState>(() => ({ isAtEnd: true, hasSelection: false }));
+
+  private readonly changeListeners = new ListenerSet();
+  /** Reports scrolling and selecting, but not output. */
+  readonly subscribeToChanges = this.changeListeners.subscribe;
+
+  /** How much of the top line is scrolled out of view. xterm.js keeps the whole lines. */
+  private lineFraction = 0;
+  private selection: Selection | null = null;
+
+  constructor(private readonly emulator: TerminalEmulator) {
+    let { columnCount } = emulator.size;
+    emulator.subscribeToChanges(() => this.followOutput());
+    emulator.xterm.buffer.onBufferChange(() => this.setSelection(null));
+    emulator.xterm.onResize(({ cols }) => {
+      if (cols !== columnCount) {
+        columnCount = cols;
+        this.setSelection(null);
+      }
+    });
+  }
+
+  /** Returns the index of the line at the top edge, with a fraction between lines. */
+  getScrollPosition(): number {
+    const { viewportY, baseY } = this.emulator.buffer;
+    return Math.min(viewportY + this.lineFraction, baseY);
+  }
+
+  /** Returns false if the viewport was at the limit already. */
+  scrollBy(lineCount: number): boolean {
+    const previousPosition = this.getScrollPosition();
+    const position = clampNumber(previousPosition + lineCount, 0, this.emulator.buffer.baseY);
+    const lineIndex = Math.floor(position);
+    this.emulator.xterm.scrollLines(lineIndex - this.emulator.buffer.viewportY);
+    this.lineFraction = position - lineIndex;
+    if (position === previousPosition) {
+      return false;
+    }
+    if (this.selection) {
+      this.selection.viewportLineIndex = lineIndex - this.selection.anchor.lineOffset;
+    }
+    this.reportChange();
+    return true;
+  }
+
+  scrollToEnd(): void {
+    this.setSelection(null);
+    this.scrollBy(Infinity);
+  }
+
+  /** Centres the line `lineIndex`, unless it is in view. */
+  revealLine(lineIndex: number): void {
+    const { rowCount } = this.emulator.size;
+    const position = this.getScrollPosition();
+    if (lineIndex < position || lineIndex + 1 > position + rowCount) {
+      this.scrollBy(lineIndex - Math.floor(rowCount / 2) - position);
+    }
+  }
+
+  getSelection(): CellRange | null {
+    if (!this.selection) {
+      return null;
+    }
+    const { anchor, range } = this.selection;
+    const { buffer, size } = this.emulator;
+    const movePosition = ({ lineIndex, columnIndex }: CellPosition): CellPosition => ({
+      lineIndex: clampNumber(lineIndex + anchor.lineOffset, 0, buffer.length - 1),
+      columnIndex: Math.min(columnIndex, size.columnCount),
+    });
+    return { start: movePosition(range.start), end: movePosition(range.end) };
+  }
+
+  getSelectedText(): string {
+    const range = this.getSelection();
+    return range ? readRangeText(this.emulator.buffer, range) : '';
+  }
+
+  setSelection(range: CellRange | null): void {
+    if (!range && !this.selection) {
+      return;
+    }
+    this.selection?.anchor.dispose();
+    this.selection = range && {
+      anchor: new LineAnchor(this.emulator, range.end.lineIndex),
+      range,
+      viewportLineIndex: this.emulator.buffer.viewportY,
+    };
+    this.reportChange();
+  }
+
+  private followOutput(): void {
+    if (this.selection?.anchor.isLost) {
+      this.setSelection(null);
+    } else if (this.selection) {
+      const { anchor, viewportLineIndex } = this.selection;
+      this.emulator.xterm.scrollToLine(Math.max(0, viewportLineIndex + anchor.lineOffset));
+    }
+    this.publishState();
+  }
+
+  private reportChange(): void {
+    this.publishState();
+    this.changeListeners.emit();
+  }
+
+  private publishState(): void {
+    const { viewportY, baseY } = this.emulator.buffer;
+    const isAtEnd = viewportY === baseY;
+    const hasSelection = this.selection !== null;
+    const state = this.store.getState();
+    if (isAtEnd !== state.isAtEnd || hasSelection !== state.hasSelection) {
+      this.store.setState({ isAtEnd, hasSelection });
+    }
+  }
+}
