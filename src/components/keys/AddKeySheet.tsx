@@ -99,7 +99,7 @@ export function AddKeySheet({ initialSource = 'generate', onAdded, onClose }: Pr
   return (
     <Sheet
       title="Add key"
-      subtitle="The private key is stored encrypted and never shown again."
+      subtitle="Private keys are stored encrypted."
       icon={KeyRound}
       hasUnsavedInput={hasUnsavedInput}
       footer={footer}

@@ -9,6 +9,7 @@ import { useServices } from '../../hooks/useServices';
 import { isKeyUsedByServer } from '../../services/keys/keyUsage';
 import type { Server } from '../../types/server';
 import type { SshKey } from '../../types/sshKey';
+import { hasErrorCode } from '../../utils/errors/AppError';
 import { InstallServerList } from './InstallServerList';
 import { InstallSteps } from './InstallSteps';
 import { useKeyInstallation, type Installation } from './useKeyInstallation';
@@ -26,6 +27,18 @@ function describeNextStep(server: Server, sshKey: SshKey): string {
   return server.secretEnc === null
     ? question
     : `${question} Rackside then forgets the saved password.`;
+}
+
+function InstallFailure({ error }: { error: unknown }): ReactNode {
+  const { system } = useServices().platform;
+  const [openSettings] = useAsyncAction(() => system.openSettings());
+  return (
+    <ErrorNotice error={error}>
+      {hasErrorCode(error, 'localNetworkDenied') && (
+        <Button label="Open Settings" isCompact onPress={openSettings} />
+      )}
+    </ErrorNotice>
+  );
 }
 
 export function InstallKeySheet({ sshKey, onClose }: Props): ReactNode {
@@ -87,7 +100,7 @@ export function InstallKeySheet({ sshKey, onClose }: Props): ReactNode {
       footer={renderButtons(installation)}
     >
       <InstallSteps currentStep={installation.step} currentStatus={installation.status} />
-      {installation.status === 'failed' && <ErrorNotice error={installation.error} />}
+      {installation.status === 'failed' && <InstallFailure error={installation.error} />}
       {installation.status === 'done' && (
         <Notice
           tone="primary"

@@ -10,19 +10,26 @@ import { useCopyText } from '../../hooks/useCopyText';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useRecords } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
-import { formatServerNames, listServersUsingKey } from '../../services/keys/keyUsage';
+import { listServersUsingKey } from '../../services/keys/keyUsage';
 import { describeKeyType } from '../../services/keys/publicKeyLine';
 import { createThemedStyles, spacing, TONES } from '../../theme';
+import type { Server } from '../../types/server';
 import type { SshKey } from '../../types/sshKey';
 import { KEY_TYPE_TONES } from './keyTypeTones';
 import { useKeyActions } from './useKeyActions';
-
-const MAX_ROW_SERVER_NAMES = 2;
 
 interface Props {
   sshKey: SshKey;
   isSelected: boolean;
   onPress(): void;
+}
+
+function describeUsage(servers: Server[]): string {
+  if (servers.length === 0) {
+    return 'Not in use';
+  }
+  const names = servers.map(server => server.name);
+  return names.length <= 2 ? names.join(', ') : `${names[0]} +${names.length - 1} more`;
 }
 
 export function KeyRow({ sshKey, isSelected, onPress }: Props): ReactNode {
@@ -31,8 +38,7 @@ export function KeyRow({ sshKey, isSelected, onPress }: Props): ReactNode {
   const copyText = useCopyText();
   const { requestRename, requestDeletion } = useKeyActions(sshKey);
   const servers = listServersUsingKey(sshKey.id, useRecords(useServices().servers));
-  const usage =
-    servers.length > 0 ? formatServerNames(servers, MAX_ROW_SERVER_NAMES) : 'Not in use';
+  const usage = describeUsage(servers);
   const tone = KEY_TYPE_TONES[sshKey.type];
   const keyType = describeKeyType(sshKey);
 

@@ -3,26 +3,13 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useServices } from '../../hooks/useServices';
 import { validateKeyLabel } from '../../services/keys/keyLabel';
-import { formatServerNames, listServersUsingKey } from '../../services/keys/keyUsage';
-import type { Server } from '../../types/server';
+import { listServersUsingKey } from '../../services/keys/keyUsage';
 import type { SshKey } from '../../types/sshKey';
-
-/** More names would push the dialog's buttons off a phone's screen. */
-const MAX_DIALOG_SERVER_NAMES = 12;
+import { AffectedServers } from './AffectedServers';
 
 interface KeyActions {
   requestRename(): void;
   requestDeletion(): Promise<void>;
-}
-
-function describeDeletion(affectedServers: Server[]): string {
-  const consequence =
-    'The private key can’t be recovered. Its public key stays on any server that has it.';
-  if (affectedServers.length === 0) {
-    return consequence;
-  }
-  const names = formatServerNames(affectedServers, MAX_DIALOG_SERVER_NAMES);
-  return `You use this key to log in to ${names}, and will need another key or a password. ${consequence}`;
 }
 
 export function useKeyActions(sshKey: SshKey): KeyActions {
@@ -42,9 +29,12 @@ export function useKeyActions(sshKey: SshKey): KeyActions {
   }
 
   const [requestDeletion] = useAsyncAction(async () => {
+    const affectedServers = listServersUsingKey(sshKey.id, servers.listRecords());
     const isConfirmed = await dialogs.confirmAction({
       title: `Delete “${sshKey.label}”?`,
-      message: describeDeletion(listServersUsingKey(sshKey.id, servers.listRecords())),
+      message:
+        'The private key can’t be recovered. The public key stays on any server that has it.',
+      details: affectedServers.length > 0 && <AffectedServers servers={affectedServers} />,
       icon: Trash2,
       confirmLabel: 'Delete key',
       isDestructive: true,
