@@ -1,5 +1,6 @@
 import { getCommandNames } from 'just-bash';
 import { createDiskPrograms } from './commands/disks';
+import { createEditorPrograms } from './commands/editor';
 import { createFilePrograms } from './commands/files';
 import { createSudoPrograms } from './commands/sudo';
 import { createSystemPrograms } from './commands/system';
@@ -18,6 +19,7 @@ const PROGRAM_FACTORIES: ((machine: DemoMachine) => DemoPrograms)[] = [
   createSystemPrograms,
   createSudoPrograms,
   createFilePrograms,
+  createEditorPrograms,
   createDiskPrograms,
   createSystemdPrograms,
   createWebStackPrograms,

@@ -1,11 +1,16 @@
 import type { CoreServices } from '../createCoreServices';
-import type { SshServices } from '../ssh/createSshServices';
 import type { RemoteServices } from '../remote/createRemoteServices';
+import type { SshServices } from '../ssh/createSshServices';
+import type { SettingsGroup } from '../storage/SettingsGroup';
+import { editorSettingsSchema } from './editorSettings';
+import type { EditorSettings } from './editorSettings';
 
-export interface EditorServices {}
+export interface EditorServices {
+  editorSettings: SettingsGroup<EditorSettings>;
+}
 
 export async function createEditorServices(
-  _services: CoreServices & SshServices & RemoteServices,
+  services: CoreServices & SshServices & RemoteServices,
 ): Promise<EditorServices> {
-  return {};
+  return { editorSettings: services.storage.openSettings('editor', editorSettingsSchema) };
 }
