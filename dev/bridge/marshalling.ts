@@ -1,5 +1,6 @@
 import type { RpcStub } from 'capnweb';
 import { AppError } from '../../src/utils/errors/AppError';
+import { ERROR_MESSAGES } from '../../src/utils/errors/errorMessages';
 
 // capnweb passes plain data by value and functions by reference. These two functions extend that to
 // what the platform interfaces also use: class instances, AbortSignal and AppError.
@@ -45,7 +46,7 @@ function importSignal({ subscribeToAbort }: ExportedSignal): AbortSignal {
 }
 
 function rethrowAsAppError(error: Error & Partial<AppError>): never {
-  throw error.code && error.name === 'AppError'
+  throw error.code && error.code in ERROR_MESSAGES
     ? new AppError(error.code, error.message, error)
     : error;
 }

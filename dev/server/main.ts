@@ -10,7 +10,11 @@ async function runPreview(): Promise<void> {
     bundlerUrl: process.env.RACKSIDE_BUNDLER_URL,
   });
   console.log('Building the preview. The first build takes about a minute.');
-  await fetch(url + BUNDLE_PATH, { method: 'HEAD' });
+  const response = await fetch(url + BUNDLE_PATH);
+  const body = await response.text();
+  if (!response.ok) {
+    throw new Error(`Metro could not build the preview: ${JSON.parse(body).message}`);
+  }
   console.log(`Rackside is ready at ${url}`);
 }
 

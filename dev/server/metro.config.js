@@ -4,14 +4,15 @@ const deviceConfig = require('../../metro.config');
 /** The preview's only substitution: React Native's browser implementation. */
 const WEB_MODULE_NAMES = {
   'react-native': 'react-native-web',
-  'react-native/Libraries/Image/AssetRegistry': 'react-native-web/dist/modules/AssetRegistry',
+  'react-native/Libraries/Image/AssetRegistry': 'react-native-web/dist/cjs/modules/AssetRegistry',
 };
 
 function resolveRequest(context, moduleName, platform) {
   const webContext = {
     ...context,
     preferNativePlatform: false,
-    mainFields: ['browser', 'module', 'main'],
+    // Not 'module': in @xterm/headless, that field names a file that does not exist.
+    mainFields: ['browser', 'main'],
   };
   return context.resolveRequest(webContext, WEB_MODULE_NAMES[moduleName] ?? moduleName, platform);
 }

@@ -20,7 +20,7 @@ interface Props<Value> {
   accessibilityLabel: string;
   segments: readonly Segment<Value>[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
   /** Spreads the segments over the available width, which may be narrow. */
   isStretched?: boolean;
   style?: StyleProp<ViewStyle>;

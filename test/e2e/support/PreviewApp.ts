@@ -71,6 +71,21 @@ export class PreviewApp {
     return this.page.getByRole('textbox', { name: label, exact: true }).fill(text);
   }
 
+  /** Answers the file picker that `openPicker` opens. */
+  async pickFiles(
+    openPicker: () => Promise<void>,
+    contentsByName: Record<string, string | Buffer>,
+  ) {
+    const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), openPicker()]);
+    await chooser.setFiles(
+      Object.entries(contentsByName).map(([name, content]) => ({
+        name,
+        mimeType: 'application/octet-stream',
+        buffer: Buffer.from(content),
+      })),
+    );
+  }
+
   async openDestination(name: 'Servers' | 'Snippets' | 'Keys' | 'Settings') {
     if (this.isCompact) {
       await this.tapButton('Open menu');
