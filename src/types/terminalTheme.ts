@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 export const ANSI_COLOR_COUNT = 16;
+export const MAX_THEME_NAME_LENGTH = 60;
 
 const hexColorSchema = z.string().regex(/^#[0-9a-f]{6}$/);
 

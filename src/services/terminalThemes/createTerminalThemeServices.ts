@@ -1,9 +1,24 @@
+import { terminalThemeSchema } from '../../types/terminalTheme';
 import type { CoreServices } from '../createCoreServices';
+import type { SettingsGroup } from '../storage/SettingsGroup';
+import { terminalSettingsSchema, type TerminalSettings } from './terminalSettings';
+import { TerminalThemeLibrary, themeChoiceSchema } from './TerminalThemeLibrary';
 
-export interface TerminalThemeServices {}
+export interface TerminalThemeServices {
+  terminalThemes: TerminalThemeLibrary;
+  terminalSettings: SettingsGroup<TerminalSettings>;
+}
 
 export async function createTerminalThemeServices(
-  _services: CoreServices,
+  core: CoreServices,
 ): Promise<TerminalThemeServices> {
-  return {};
+  const { records, openSettings } = core.storage;
+  return {
+    terminalThemes: new TerminalThemeLibrary(
+      await records.openCollection('terminalTheme', terminalThemeSchema),
+      await records.openCollection('terminalThemeChoice', themeChoiceSchema),
+      core,
+    ),
+    terminalSettings: openSettings('terminal', terminalSettingsSchema),
+  };
 }

@@ -1,1 +1,3 @@
-export const TERMINAL_THEME_ERROR_MESSAGES = {} as const;
+export const TERMINAL_THEME_ERROR_MESSAGES = {
+  themeUnreadable: { title: 'Couldn’t import that theme', message: '' },
+} as const;
