@@ -9,7 +9,7 @@ import { POSIX_RULES } from './posixRules';
 import { getCanonicalProgram, isSystemProgram } from './programs';
 import { applyRules, describeUnknownProgram } from './ruleMatching';
 import { getLiteralOutput, getStdinText } from './standardInput';
-import type { Finding, ShellCommand, ShellDialect, ShellWord } from './types';
+import type { Finding, Invocation, ShellCommand, ShellDialect, ShellWord } from './types';
 import {
   joinWords,
   splitSearchActions,
@@ -44,24 +44,29 @@ export class ScriptAnalyzer {
     this.remainingParseLength = MIN_PARSE_BUDGET_LENGTH + sourceLength * MAX_PARSED_LENGTH_RATIO;
   }
 
-  /** `outer` is the command that runs the script, which inherits its input. */
+  /** `outer` runs the script. The first command inherits its input, unless that input is the script. */
   analyzeScript(source: string, dialect: ShellDialect, outer?: ShellCommand): Finding[] {
     this.remainingParseLength -= source.length;
     if (this.remainingParseLength < 0) {
       return [FINDINGS.excessiveNesting];
     }
     const script = dialect === 'posix' ? parsePosixScript(source) : parseWindowsScript(source);
-    const commandFindings = script.commands.flatMap((command, index) => {
-      const inheritsInput = index === 0 && outer !== undefined && outer.stdinText !== source;
-      return this.analyzeCommand(
-        {
-          ...command,
-          stdinText: getStdinText(command) ?? (inheritsInput ? outer.stdinText : undefined),
-          pipedFrom: command.pipedFrom ?? (inheritsInput ? outer.pipedFrom : undefined),
-          isRepeated: command.isRepeated || outer?.isRepeated === true,
-        },
-        dialect,
-      );
+    if (script.findings.includes(FINDINGS.excessiveNesting)) {
+      return [FINDINGS.excessiveNesting];
+    }
+    const commandFindings = script.commands.flatMap((parsedCommand, index) => {
+      if (this.remainingParseLength < 0) {
+        return [FINDINGS.excessiveNesting];
+      }
+      const inputOwner = index === 0 && outer?.stdinText !== source ? outer : undefined;
+      const command: ShellCommand = {
+        ...parsedCommand,
+        stdinText: getStdinText(parsedCommand) ?? inputOwner?.stdinText,
+        pipedFrom: parsedCommand.pipedFrom ?? inputOwner?.pipedFrom,
+        isRepeated: parsedCommand.isRepeated || outer?.isRepeated === true,
+      };
+      this.remainingParseLength -= command.stdinText?.length ?? 0;
+      return this.analyzeCommand(command, dialect);
     });
     return [...commandFindings, ...script.findings];
   }

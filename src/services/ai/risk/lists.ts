@@ -1,6 +1,6 @@
 /** Splits a list that is separated by white space. */
 export function splitList(list: string = ''): string[] {
-  return list.split(/\s+/).filter(item => item !== '');
+  return list.match(/\S+/g) ?? [];
 }
 
 /** Turns `{ 'a b': value }` into a map with the keys `a` and `b`. */

@@ -15,6 +15,7 @@ import type { ShellCommand, ShellScript, ShellWord } from './types';
 /** What a command inherits from the constructs around it. */
 interface Scope extends Pick<ShellCommand, 'pipedFrom' | 'isRepeated'> {
   functionName?: string;
+  expansionDepth: number;
 }
 
 /** The login sets these, so they never expand to an option. */
@@ -37,6 +38,9 @@ const COMPOUND_STAGE: ShellCommand = {
 /** `command < file` has the effect of `cat file | command`. */
 const FILE_READER: ShellCommand = { ...COMPOUND_STAGE, words: [{ text: 'cat', isDynamic: false }] };
 
+/** unbash scans the text of an expansion again for each level of nesting. */
+const MAX_EXPANSION_DEPTH = 8;
+
 /** Bounds the growth of a script when its variables are substituted. */
 const MAX_TRACKED_VALUE_LENGTH = 128;
 
@@ -52,6 +56,15 @@ class ScriptCollector {
           this.script.findings.push(FINDINGS.syntaxError);
         }
         return this.visitChildren(node, scope);
+      case 'CommandExpansion':
+      case 'ProcessSubstitution':
+      case 'ArithmeticExpansion':
+      case 'ArithmeticCommandExpansion':
+        if (scope.expansionDepth >= MAX_EXPANSION_DEPTH) {
+          this.script.findings.push(FINDINGS.excessiveNesting);
+          return;
+        }
+        return this.visitChildren(node, { ...scope, expansionDepth: scope.expansionDepth + 1 });
       case 'Pipeline':
         return this.visitPipeline(node, scope);
       case 'Literal':
@@ -188,6 +201,6 @@ class ScriptCollector {
 
 export function parsePosixScript(source: string): ShellScript {
   const collector = new ScriptCollector();
-  collector.visitNode(parse(source), { isRepeated: false });
+  collector.visitNode(parse(source), { isRepeated: false, expansionDepth: 0 });
   return collector.script;
 }

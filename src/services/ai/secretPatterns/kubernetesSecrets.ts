@@ -29,11 +29,15 @@ function splitObjects(lines: Line[]): Line[][] {
 function findDataValues(lines: Line[]): Span[] {
   const spans: Span[] = [];
   let headerIndentation: number | undefined;
-  for (const { text, start } of lines) {
+  for (const { text, start, end } of lines) {
+    const isRestOfWrappedValue =
+      headerIndentation !== undefined && spans.length > 0 && /^[A-Za-z\d+/=]+$/.test(text);
+    if (isRestOfWrappedValue) {
+      spans[spans.length - 1].end = end;
+      continue;
+    }
     if (headerIndentation === undefined || text.search(/\S/) <= headerIndentation) {
-      // The rest of a hard-wrapped value has no key, and does not end the mapping.
-      const isContinuation = /^[A-Za-z\d+/=]+$/.test(text);
-      headerIndentation = isContinuation ? headerIndentation : DATA_HEADER.exec(text)?.[1].length;
+      headerIndentation = DATA_HEADER.exec(text)?.[1].length;
       continue;
     }
     const [, key = '', value = ''] = DATA_ENTRY.exec(text) ?? [];

@@ -26,7 +26,7 @@ const NAMED_VALUE_FORMS: Record<string, NamedValueForm> = {
   },
   'YAML, JSON and headers': {
     prefix:
-      /(?<![\w./-]|[Pp]ublic |[Hh]ost )([\w.-]{1,80})(?:\\?["'])? {0,40}:(?!:|\/\/)[ \t]{0,40}(?:\[(?=["']))?/g,
+      /(?<![\w./-]|[Pp]ublic |[Hh]ost )(?!PASS: [A-Za-z]+ )([\w.-]{1,80})(?:\\?["'])? {0,40}:(?!:|\/\/)[ \t]{0,40}(?:\[(?=["']))?/g,
     terminator: WORD_END,
     resemblesProse: true,
   },
@@ -116,9 +116,8 @@ function readUnquotedValue(text: string, match: RegExpExecArray, form: NamedValu
     return { start, end: findTerminator(text, start, PHRASE_END) };
   }
   const isSentence = text[end] === ' ' || (!prefix.includes(':') && !isSetting);
-  return form.resemblesProse && isSentence && isPlainWord(name)
-    ? { start, end: start }
-    : { start, end };
+  const isProseName = isPlainWord(name) || /(^|[^_.-])passwd$/.test(name);
+  return form.resemblesProse && isSentence && isProseName ? { start, end: start } : { start, end };
 }
 
 function findSpansOfForm(text: string, form: NamedValueForm): Span[] {

@@ -66,7 +66,7 @@ export const PROTOCOL_PATTERNS: SecretPattern[] = [
   {
     name: 'generated value alone below a command or a label that names a secret',
     pattern:
-      /((?:password|secret|token|(?:api|private|master)[_ .-]?key|openssl rand|genkey|pwgen)[^\n=]{0,120}\n\r?\n? {0,8})([\w.+/~!@#%^&*-]{12,4096}={0,2})(?=\r?\n|$)/gi,
+      /((?:password|secret|token|(?:api|private|master)[_ .-]?key|openssl rand|genkey|pwgen)[^\n=]{0,120}\n(?:(?:[^\n=]{0,80}:)?\r?\n)? {0,8})([\w.+/~!@#%^&*-]{12,4096}={0,2})(?=\r?\n|$)/gi,
     when: looksGenerated,
   },
 ];

@@ -36,8 +36,8 @@ function convertToSnakeCase(name: string): string {
 
 /** Estimates from the name of a variable, key or option whether its value is a secret. */
 export function classifySecretName(name: string): NameConfidence {
-  // The shell's working directory, and a test runner's verdict.
-  if (name === 'PWD' || name === 'PASS') {
+  // The shell's working directory.
+  if (name === 'PWD') {
     return 'possible';
   }
   if (!SECRET_FRAGMENT.test(name)) {

@@ -5,6 +5,8 @@ const HARMLESS_VALUES: Record<string, RegExp> = {
   punctuationOrMask: /^([^\w\u00c0-\u1fff\u3040-\ud7ff]*|x+|X+)$/,
   placeholder:
     /^(\[REDACTED|<[a-zA-Z_ -]+>?$|\((none|null|hidden|not|sensitive)\b|\[(FILTERED|hidden|MASKED))/,
+  mysqlLoginError: /^(YES|NO)\)/,
+  architectureOrPort: /^(amd64|arm64|armhf|i386|\d{1,5}\/(tcp|udp))$/,
   setting:
     /^(yes|no|true|false|on|off|null|nil|none|undefined|unset|empty|enabled?|disabled?|required|optional|prompt|ask|auto|include|same-origin|string|str|hidden|redacted|expired|invalid|missing|\d{1,3})[).]?$/i,
   variable:

@@ -25,11 +25,10 @@ function replacesProtectedFile({ paths }: Invocation): boolean {
   // A copy of a database file is usually a backup.
   const isDataCopy =
     /\.(sqlite3?|db|qcow2|vmdk)$/.test(paths[0]) && !/^\/(var\/lib|dev)\//.test(destination);
+  const isDirectory = isSystemDirectory(destination) || SSH_DIRECTORY.test(destination);
   return (
     !isDataCopy &&
-    (isProtectedFile(destination) ||
-      (destination.startsWith('/etc') &&
-        isProtectedFile(`${destination}/${getBaseName(paths[0])}`)))
+    isProtectedFile(isDirectory ? `${destination}/${getBaseName(paths[0])}` : destination)
   );
 }
 

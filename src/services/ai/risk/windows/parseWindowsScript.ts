@@ -13,9 +13,9 @@ interface Statement {
 const GROUP_PLACEHOLDER = '$()';
 const BLOCK_PLACEHOLDER = '${}';
 
-/** White space, a string, a redirection, an operator, a run of word characters, or one other character. */
+/** White space, a comment, a string, a redirection, an operator, a run of word characters, or one other character. */
 const TOKEN =
-  /[ \t]+|`\n|'[^']*'|"[^"]*"|[\d*]?>>?(?:&\d)?|&&|\|\||[$@]?[({]|[^\s'"(){};|&>=@]+|[^]/g;
+  /[ \t]+|(?<!\S)#.*|`\n|'[^']*'|"[^"]*"|[\d*]?>>?(?:&\d)?|&&|\|\||[$@]?[({]|[^\s'"(){};|&>=@]+|[^]/g;
 const SEPARATOR = /^([;|&\n]|&&|\|\|)$/;
 const REDIRECTION = /^[\d*]?>/;
 const KEYWORD = /^(if|elseif|else|foreach|for|in|while|do|until|try|catch|finally|return)$/i;
@@ -42,15 +42,12 @@ class WindowsScriptParser {
   private readonly enclosingStatements: Statement[] = [];
   private statement = createStatement();
   private isInsideWord = false;
-  private isInsideComment = false;
   private previousToken = '';
 
   parseSource(source: string): void {
     for (const token of source.match(TOKEN) ?? []) {
-      this.isInsideComment = token.includes('\n')
-        ? false
-        : this.isInsideComment || (!this.isInsideWord && token.startsWith('#'));
-      if (!this.isInsideComment) {
+      const isComment = !this.isInsideWord && token.startsWith('#');
+      if (!isComment) {
         this.consumeToken(token);
         this.previousToken = token;
       }
