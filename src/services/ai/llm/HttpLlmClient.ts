@@ -1,0 +1,158 @@
+import { z } from 'zod';
+import type { NetworkMonitor } from '../../../types/device';
+import type { HttpRequest, HttpStreamClient } from '../../../types/http';
+import { AppError, hasErrorCode } from '../../../utils/errors/AppError';
+import { buildEndpointUrl } from '../providers/baseUrl';
+import { ANTHROPIC_PROTOCOL } from './anthropicProtocol';
+import { CompletionStreamParser } from './CompletionStreamParser';
+import { OPENAI_PROTOCOL } from './openAiProtocol';
+import { createResponseError, isSuccessStatus, parseJson } from './providerErrors';
+import type { CompletionRequest, LlmClient, LlmEndpoint, LlmProtocol, StopReason } from './types';
+
+/** A self-hosted server loads its model first, and a reasoning model may send nothing meanwhile. */
+export const FIRST_TOKEN_TIMEOUT_MS = 120_000;
+/** The longest pause once data flows. */
+export const STALL_TIMEOUT_MS = 30_000;
+/** Ends a model list whose cursor never advances. */
+const MAX_MODEL_PAGE_COUNT = 20;
+
+const modelPageSchema = z.object({
+  // Ollama sends null while it has no model.
+  data: z.array(z.object({ id: z.string() })).nullable(),
+  has_more: z.boolean().nullish(),
+  last_id: z.string().nullish(),
+});
+
+interface ResponseReader {
+  getStallTimeoutMs(): number;
+  /** Receives each chunk of a successful response. Returns true to end the request early. */
+  consumeChunk?(chunk: string): boolean;
+}
+
+function getProtocol({ kind }: LlmEndpoint): LlmProtocol {
+  return kind === 'anthropic' ? ANTHROPIC_PROTOCOL : OPENAI_PROTOCOL;
+}
+
+export class HttpLlmClient implements LlmClient {
+  constructor(
+    private readonly http: HttpStreamClient,
+    private readonly network: Pick<NetworkMonitor, 'getState'>,
+  ) {}
+
+  async streamCompletion({
+    endpoint,
+    model,
+    prompt,
+    signal,
+    onToken,
+  }: CompletionRequest): Promise<StopReason> {
+    const protocol = getProtocol(endpoint);
+    let hasTokens = false;
+    const parser = new CompletionStreamParser(protocol, endpoint.apiKey, token => {
+      hasTokens = true;
+      onToken(token);
+    });
+    const request: HttpRequest = {
+      method: 'POST',
+      url: buildEndpointUrl(endpoint.baseUrl, protocol.completionPath),
+      headers: { 'Content-Type': 'application/json', ...protocol.buildHeaders(endpoint.apiKey) },
+      body: JSON.stringify(protocol.buildBody(model, prompt)),
+      signal,
+    };
+    try {
+      const { status, body } = await this.readResponse(request, {
+        getStallTimeoutMs: () => (hasTokens ? STALL_TIMEOUT_MS : FIRST_TOKEN_TIMEOUT_MS),
+        consumeChunk: chunk => {
+          parser.feedChunk(chunk);
+          return parser.isFinished;
+        },
+      });
+      if (!parser.hasEvents) {
+        throw createResponseError(status, body, endpoint.apiKey);
+      }
+    } catch (error) {
+      // `endStream` reports a connection that failed after the stream began.
+      if (!(parser.hasEvents && hasErrorCode(error, 'httpRequestFailed'))) {
+        throw error;
+      }
+    }
+    return parser.endStream();
+  }
+
+  async listModels(endpoint: LlmEndpoint, signal?: AbortSignal): Promise<string[]> {
+    const protocol = getProtocol(endpoint);
+    const headers = protocol.buildHeaders(endpoint.apiKey);
+    const modelIds = new Set<string>();
+    let cursorQuery = '';
+    for (let pageIndex = 0; pageIndex < MAX_MODEL_PAGE_COUNT; pageIndex += 1) {
+      const url = buildEndpointUrl(endpoint.baseUrl, '/models', cursorQuery);
+      const { status, body } = await this.readResponse(
+        { method: 'GET', url, headers, signal },
+        { getStallTimeoutMs: () => STALL_TIMEOUT_MS },
+      );
+      const page = modelPageSchema.safeParse(parseJson(body)).data;
+      if (!page || !isSuccessStatus(status)) {
+        throw createResponseError(status, body, endpoint.apiKey);
+      }
+      page.data?.forEach(({ id }) => modelIds.add(id));
+      if (!page.has_more || !page.last_id) {
+        break;
+      }
+      cursorQuery = `${protocol.modelCursorParameter}=${encodeURIComponent(page.last_id)}`;
+    }
+    return [...modelIds].sort();
+  }
+
+  private async readResponse(
+    request: HttpRequest,
+    reader: ResponseReader,
+  ): Promise<{ status: number; body: string }> {
+    if (request.signal?.aborted) {
+      throw new AppError('cancelled', 'signal was aborted before the request');
+    }
+    if (!this.network.getState().isConnected) {
+      throw new AppError('noNetwork', 'device has no network connection');
+    }
+    const response = { status: 0, body: '' };
+    const controller = new AbortController();
+    const abortRequest = (): void => controller.abort();
+    let stallTimer: ReturnType<typeof setTimeout> | undefined;
+    request.signal?.addEventListener('abort', abortRequest);
+    try {
+      await new Promise<void>((resolve, reject) => {
+        function restartStallTimer(): void {
+          const timeoutMs = reader.getStallTimeoutMs();
+          clearTimeout(stallTimer);
+          stallTimer = setTimeout(
+            () =>
+              reject(new AppError('providerStalled', `provider sent no data for ${timeoutMs} ms`)),
+            timeoutMs,
+          );
+        }
+        function handleText(chunk: string): void {
+          response.body += chunk;
+          if (isSuccessStatus(response.status) && reader.consumeChunk?.(chunk)) {
+            resolve();
+          } else {
+            restartStallTimer();
+          }
+        }
+        function handleHeaders(status: number): void {
+          response.status = status;
+        }
+        restartStallTimer();
+        this.http
+          .sendRequest(
+            { ...request, signal: controller.signal },
+            { onHeaders: handleHeaders, onText: handleText },
+          )
+          .then(resolve, reject);
+      });
+      return response;
+    } finally {
+      clearTimeout(stallTimer);
+      request.signal?.removeEventListener('abort', abortRequest);
+      abortRequest();
+    }
+  }
+}

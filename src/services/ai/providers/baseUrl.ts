@@ -1,0 +1,72 @@
+import { isValid, process as parseIpAddress } from 'ipaddr.js';
+import type { ProviderKind } from '../../../types/ai';
+
+/** React Native's `URL` neither validates nor normalizes, and it misreads IPv6 hosts. */
+const URL_PATTERN =
+  /^(?:(https?):\/\/)?(\[[\da-f:.]+\]|[\w-]+(?:\.[\w-]+)*\.?)(?::(\d{1,5}))?(\/[^\s?#\\]*)?(\?[^\s#]*)?(?:#\S*)?$/i;
+/** Users often paste a whole endpoint from a curl example. */
+const ENDPOINT_SUFFIX = /\/(chat\/completions|messages|models)$/;
+const PRIVATE_IP_RANGES = ['private', 'loopback', 'linkLocal', 'uniqueLocal', 'carrierGradeNat'];
+const MAX_PORT = 65535;
+
+export interface BaseUrl {
+  /** The scheme, host and port, in lowercase and without a default port. */
+  origin: string;
+  path: string;
+  query: string;
+  /** App Transport Security permits plain HTTP only on the local network. */
+  isBlockedByIos: boolean;
+}
+
+function isLocalHost(host: string): boolean {
+  const address = host.replace(/^\[|\]$|\.$/g, '');
+  if (isValid(address)) {
+    return PRIVATE_IP_RANGES.includes(parseIpAddress(address).range());
+  }
+  return !address.includes('.') || address.endsWith('.local');
+}
+
+/** Returns null if `text` is not an HTTP URL. Without a scheme, only a local host gets plain HTTP. */
+export function parseBaseUrl(text: string): BaseUrl | null {
+  const match = URL_PATTERN.exec(text.trim());
+  if (!match) {
+    return null;
+  }
+  const [, typedScheme, typedHost, typedPort, path = '', query = ''] = match;
+  const host = typedHost.toLowerCase();
+  const isLocal = isLocalHost(host);
+  const scheme = typedScheme?.toLowerCase() ?? (isLocal ? 'http' : 'https');
+  const defaultPort = scheme === 'https' ? 443 : 80;
+  const port = Number(typedPort ?? defaultPort);
+  if (port < 1 || port > MAX_PORT) {
+    return null;
+  }
+  return {
+    origin: `${scheme}://${host}${port === defaultPort ? '' : `:${port}`}`,
+    path: path
+      .replace(/\/+/g, '/')
+      .replace(/\/$/, '')
+      .replace(ENDPOINT_SUFFIX, '')
+      .replace(/\/V1$/, '/v1'),
+    query,
+    isBlockedByIos: scheme === 'http' && !isLocal,
+  };
+}
+
+/** Appends `/v1` where it is missing. A compatible server's own path, such as Gemini's, is kept. */
+export function formatBaseUrl({ origin, path, query }: BaseUrl, kind: ProviderKind): string {
+  const needsVersion = kind === 'anthropic' ? !path.endsWith('/v1') : path === '';
+  return `${origin}${path}${needsVersion ? '/v1' : ''}${query}`;
+}
+
+/** Returns `baseUrl` itself if it is not a URL. */
+export function getOrigin(baseUrl: string): string {
+  return parseBaseUrl(baseUrl)?.origin ?? baseUrl;
+}
+
+/** Keeps the query of `baseUrl`, in which Azure expects `api-version`. */
+export function buildEndpointUrl(baseUrl: string, endpointPath: string, extraQuery = ''): string {
+  const [address, baseQuery] = baseUrl.split('?');
+  const query = [baseQuery, extraQuery].filter(Boolean).join('&');
+  return `${address}${endpointPath}${query && `?${query}`}`;
+}
