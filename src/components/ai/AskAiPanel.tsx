@@ -1,0 +1,98 @@
+import Check from 'lucide-react-native/icons/check';
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
+import { radius, spacing, TOUCH_TARGET } from '../../theme';
+import type { CommandTarget } from '../../types/commandTarget';
+import { AppText, Fill, Row, StatusBadge, Touchable } from '../ui';
+import { AskAiReply } from './AskAiReply';
+import { PromptComposer } from './PromptComposer';
+import { ProviderSwitcher } from './ProviderSwitcher';
+import { useConversation } from './useConversation';
+
+/** Leaves some terminal rows visible above a long reply. */
+const MAX_WINDOW_HEIGHT_FRACTION = 0.58;
+
+interface Props {
+  serverId: string;
+  target: CommandTarget;
+  /** Called for a request only while the user has turned on "Attach output". */
+  getRecentOutput(): string;
+  /** Also called after a command was run or inserted. */
+  onClose(): void;
+}
+
+/** Turns a description into a command to review. Where space is short, the reply shrinks and scrolls. */
+export function AskAiPanel({ serverId, target, getRecentOutput, onClose }: Props): ReactNode {
+  const conversation = useConversation({ serverId, purpose: 'command' });
+  const { isCompact, screenMargin } = useLayout();
+  const maxHeight = useWindowDimensions().height * MAX_WINDOW_HEIGHT_FRACTION;
+  const paddingHorizontal = isCompact ? spacing.sm : screenMargin;
+  const [attachesOutput, setAttachesOutput] = useState(false);
+  const followUpPlaceholder = isCompact
+    ? 'Refine or ask again…'
+    : 'Refine this command or describe another…';
+
+  const toolbar = (
+    <Row style={styles.toolbar}>
+      <ProviderSwitcher />
+      <Fill />
+      {!isCompact && (
+        <AppText variant="footnote" color="foregroundTertiary">
+          Nothing runs until you tap Run
+        </AppText>
+      )}
+      <Touchable
+        role="switch"
+        aria-label="Attach output"
+        accessibilityHint="Sends the terminal’s recent output with your request"
+        aria-checked={attachesOutput}
+        onPress={() => setAttachesOutput(!attachesOutput)}
+        style={styles.attachSwitch}
+      >
+        <StatusBadge
+          label="Attach output"
+          icon={attachesOutput ? Check : Paperclip}
+          tone={attachesOutput ? 'primary' : 'neutral'}
+        />
+      </Touchable>
+    </Row>
+  );
+
+  return (
+    <View
+      role="region"
+      aria-label="Ask AI"
+      style={[styles.panel, { maxHeight, paddingHorizontal }]}
+    >
+      <ScrollView
+        style={styles.reply}
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+      >
+        <AskAiReply conversation={conversation} target={target} onClose={onClose} />
+      </ScrollView>
+      <PromptComposer
+        placeholder={conversation.reply ? followUpPlaceholder : 'Describe what you need…'}
+        autoFocus
+        toolbar={toolbar}
+        isBusy={conversation.isBusy}
+        onSend={text =>
+          conversation.sendMessage({
+            text,
+            attachment: attachesOutput ? getRecentOutput() : undefined,
+          })
+        }
+        onStop={conversation.stopReply}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flexShrink: 1, gap: spacing.sm, paddingVertical: spacing.sm },
+  reply: { flexGrow: 0, borderRadius: radius.pill },
+  toolbar: { paddingLeft: spacing.lg, paddingRight: 10 },
+  attachSwitch: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
+});
