@@ -63,6 +63,7 @@ export function renderPreviewPage(bridgeToken: string): string {
       #root { display: flex; -webkit-font-smoothing: antialiased; }
       * { scrollbar-width: none; -webkit-tap-highlight-color: transparent; }
       input, textarea { outline: none; }
+      textarea { field-sizing: content; }
     </style>
   </head>
   <body data-bridge-token="${bridgeToken}">
