@@ -170,12 +170,13 @@ export class DemoSftpClient implements SftpClient {
     });
   }
 
-  async renamePath(sourcePath: string, destinationPath: string): Promise<void> {
-    this.assertConnected();
-    if (this.files.hasPath(this.getAbsolutePath(destinationPath))) {
-      throw new AppError('sftpFailure', `destinationPath ${destinationPath} exists`);
-    }
-    await this.replacePath(sourcePath, destinationPath);
+  renamePath(sourcePath: string, destinationPath: string): Promise<void> {
+    return this.runRequest(() => {
+      if (this.files.findLinkNode(this.getAbsolutePath(destinationPath))) {
+        throw new FileSystemError('EEXIST', destinationPath);
+      }
+      this.files.moveEntry(this.getAbsolutePath(sourcePath), this.getAbsolutePath(destinationPath));
+    });
   }
 
   replacePath(sourcePath: string, destinationPath: string): Promise<void> {

@@ -1,6 +1,13 @@
 import { posix } from 'node:path';
-import { Bash, defineCommand, latin1FromBytes, parse } from 'just-bash';
-import type { Command, ExecResult, ScriptNode, StatementNode } from 'just-bash';
+import {
+  Bash,
+  bytesOutput,
+  defineCommand,
+  latin1FromBytes,
+  parse,
+  unsafeBytesFromLatin1,
+} from 'just-bash';
+import type { Command, CommandNode, ExecResult, ScriptNode, StatementNode } from 'just-bash';
 import { quoteShellArgument } from '../../src/services/remote/shellQuoting';
 import { createFailure } from './commands/programHelpers';
 import type { DemoProcess, DemoProgram, DemoStreams } from './commands/types';
@@ -20,12 +27,23 @@ interface Redirections {
 const STDOUT_DEVICE = '/dev/channel-stdout';
 const STDERR_DEVICE = '/dev/channel-stderr';
 
-/**
- * just-bash returns a script's output only at its end, and as text. Redirecting each statement to
- * a device streams the output, and keeps its exact bytes.
- */
+/** just-bash turns a compound command's output into text. Redirected earlier, bytes stay exact. */
+function redirectSimpleCommand(command: CommandNode): void {
+  const [template] = parse(`: >>${STDOUT_DEVICE}`).statements[0].pipelines[0].commands;
+  const namePart = command.type === 'SimpleCommand' ? command.name?.parts[0] : undefined;
+  // On `exec`, a redirection would also apply to every later command substitution.
+  if (namePart && !(namePart.type === 'Literal' && namePart.value === 'exec')) {
+    command.redirections.unshift(...template.redirections);
+  }
+}
+
+/** just-bash returns output only when a script ends. Redirecting each statement streams it. */
 function redirectToChannel(statement: StatementNode): StatementNode {
   const [wrapper] = parse(`{ :; } >>${STDOUT_DEVICE} 2>>${STDERR_DEVICE}`).statements;
+  const lastCommands = statement.pipelines.flatMap(({ commands }) => commands.slice(-1));
+  if (lastCommands.every(command => command.type === 'SimpleCommand')) {
+    lastCommands.forEach(redirectSimpleCommand);
+  }
   Object.assign(wrapper.pipelines[0].commands[0], { body: [statement] });
   return wrapper;
 }
@@ -152,8 +170,7 @@ export class DemoShell {
       },
     });
     return {
-      stdout: Buffer.concat(stdoutChunks).toString('latin1'),
-      stdoutKind: 'bytes',
+      ...bytesOutput(unsafeBytesFromLatin1(Buffer.concat(stdoutChunks).toString('latin1'))),
       stderr: Buffer.concat(stderrChunks).toString(),
       exitCode,
     };

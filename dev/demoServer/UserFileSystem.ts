@@ -46,6 +46,10 @@ export class UserFileSystem {
     return this.findLinkNode(path) ?? this.getNode(path);
   }
 
+  findLinkNode(path: string): FileNode | undefined {
+    return this.getDirectory(posix.dirname(path), 'search').children.get(posix.basename(path));
+  }
+
   getRealPath(path: string): string {
     return this.resolveNode(path).realPath;
   }
@@ -153,10 +157,6 @@ export class UserFileSystem {
     }
     this.assertAccess(node, access, path);
     return node;
-  }
-
-  private findLinkNode(path: string): FileNode | undefined {
-    return this.getDirectory(posix.dirname(path), 'search').children.get(posix.basename(path));
   }
 
   private openParentEntries(path: string): Map<string, FileNode> {

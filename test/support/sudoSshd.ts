@@ -19,24 +19,24 @@ session required pam_permit.so
 
 export interface SudoSshdOptions extends Omit<SshdOptions, 'account' | 'commandPrefix'> {
   sudoPolicy: keyof typeof SUDOERS_RULES;
-  /** More `Defaults` settings, such as `passwd_tries=1`. */
-  sudoDefaults?: string[];
+  /** Such as `Defaults passwd_tries=1`. */
+  sudoersLines?: string[];
   /** Runs as root in the private mount namespace, from the home directory, before sshd starts. */
   setupScript?: string;
 }
 
 /** Returns the content of each private file, by its path in /etc. */
-function buildEtcFiles(account: SshAccount, { sudoPolicy, sudoDefaults = [] }: SudoSshdOptions) {
+function buildEtcFiles(account: SshAccount, { sudoPolicy, sudoersLines = [] }: SudoSshdOptions) {
   const passwdLines = fs.readFileSync(account.environment.NSS_WRAPPER_PASSWD, 'utf8').split('\n');
   const accountLine = passwdLines.find(line => line.startsWith(`${account.username}:`))!;
   const [username, passwordHash, ...otherFields] = accountLine.split(':');
-  const defaults = ['!syslog', '!lecture', '!fqdn', '!mailto', ...sudoDefaults];
+  const rules = [...sudoersLines, `${username} ${SUDOERS_RULES[sudoPolicy]}`];
   return {
     // `stop` finds leftover processes by their HOME, so root shares the account's.
     passwd: `root:x:0:0::${account.homeDirectory}:/bin/sh\n${username}:x:${otherFields.join(':')}\n`,
     group: fs.readFileSync(account.environment.NSS_WRAPPER_GROUP, 'utf8'),
     shadow: `root:*:::::::\n${username}:${passwordHash}:::::::\n`,
-    sudoers: `Defaults ${defaults.join(', ')}\n${username} ${SUDOERS_RULES[sudoPolicy]}\n`,
+    sudoers: `Defaults !syslog, !lecture, !fqdn, !mailto\n${rules.join('\n')}\n`,
     'pam.d/sudo': PAM_CONFIG,
   };
 }
@@ -66,7 +66,11 @@ export async function startSudoSshd(options: SudoSshdOptions) {
     ...options,
     account,
     // A setuid program cannot load libnss-wrapper, and with the mounts nothing needs it.
-    sessionEnvironment: { LD_PRELOAD: '', ...options.sessionEnvironment },
+    sessionEnvironment: {
+      LD_PRELOAD: '',
+      TMPDIR: account.directory,
+      ...options.sessionEnvironment,
+    },
     commandPrefix: [...unshareCommand, 'sh', '-ec', namespaceScript, 'sh'],
   });
 }

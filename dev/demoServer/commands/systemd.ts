@@ -127,7 +127,7 @@ function formatProcesses(units: DemoUnits, machine: DemoMachine, args: string[])
   const { host, memoryBytes } = machine;
   const columnList = args.find(arg => arg.includes(',')) ?? 'user,pid,%cpu,%mem,rss,stat,command';
   const columns = columnList
-    .replace(/=/g, '')
+    .replaceAll('=', '')
     .replace(/p(cpu|mem)/g, '%$1')
     .replace(/args|cmd/, 'command')
     .split(',');

@@ -101,6 +101,7 @@ export class ScriptChannel {
 
   /** Closes the channel, which ends a running script. Pending reads reject with `error`. */
   close(error: unknown = new AppError('cancelled', 'the script channel was closed')): void {
+    this.timer.setTimeout(null);
     if (!this.closeSignal.aborted) {
       this.closeError = error;
       this.markClosed();

@@ -29,8 +29,7 @@ export class ScriptSession {
     await this.channel.open(SHELL_COMMAND, { isLongLived: true });
     this.channel.timer.setTimeout(DEFAULT_TIMEOUT_MS);
     this.channel.write(buildSessionPreamble(this.channel.token));
-    await this.channel.readFirstMarker();
-    this.channel.timer.setTimeout(null);
+    await this.channel.readFirstMarker().finally(() => this.channel.timer.setTimeout(null));
   }
 
   /**

@@ -25,7 +25,10 @@ const MAX_PASSWORD_BYTES = 255;
 /** PAM delays a failure by a few seconds, and sudo can wait for DNS or a directory server. */
 const VERDICT_TIMEOUT_MS = 60_000;
 
-/** What sudo and sudo-rs print when they exit after the last allowed attempt. */
+/** Keeps the job's watchdog from using a rejected password to end root's processes. */
+const WITHDRAW_PASSWORD_LINE = '\n';
+
+/** What sudo prints when it exits after the last allowed attempt. */
 const REJECTION_PATTERN = /incorrect (password|authentication) attempt|authentication fail/i;
 
 /** sudo reads one line. Whatever it left on stdin would reach the root shell as a command. */
@@ -69,6 +72,7 @@ export class SudoAuthenticator {
       const state = this.getState(channel.connection);
       if (sudoProcessId === lastProcessId) {
         state.password = null;
+        channel.write(WITHDRAW_PASSWORD_LINE);
         throw new AppError('sudoRejected', `sudo process ${sudoProcessId} asked a second time`);
       }
       const checkedPassword = lastProcessId === null ? null : state.password;

@@ -14,7 +14,7 @@ export const POWERSHELL_COMMAND =
 
 /**
  * Returns the stdin of `POWERSHELL_COMMAND`. The start marker holds the process ID. As in sh, the
- * last command decides the exit code.
+ * last command decides the exit code. Without `Out-Default`, `exit` would drop a pending table.
  */
 export function buildPowerShellInput(token: string, script: string): string {
   const wrapper = `$jobScript = ${quotePowerShellArgument(script)}
@@ -23,8 +23,13 @@ try { [Console]::OutputEncoding = New-Object Text.UTF8Encoding $false } catch {}
 $startMarker = "${formatMarker(token, 'start', '$PID')}"
 [Console]::Out.Write($startMarker)
 [Console]::Error.Write($startMarker)
-$exitStatement = 'if ($?) { exit 0 } elseif ($LASTEXITCODE) { exit $LASTEXITCODE } else { exit 1 }'
-& ([ScriptBlock]::Create($jobScript + [Environment]::NewLine * 2 + $exitStatement))
+try { [void][ScriptBlock]::Create($jobScript) } catch {
+  [Console]::Error.WriteLine($_.Exception.InnerException.Message)
+  exit 1
+}
+$statusStatement = [Environment]::NewLine * 2 + '$global:hasJobFailed = -not $?'
+& ([ScriptBlock]::Create($jobScript + $statusStatement)) | Out-Default
+if (-not $global:hasJobFailed) { exit 0 } elseif ($LASTEXITCODE) { exit $LASTEXITCODE } else { exit 1 }
 `;
   return `${encodeBase64(encodeUtf8(wrapper))}\n`;
 }

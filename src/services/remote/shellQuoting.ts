@@ -2,7 +2,7 @@ import { AppError } from '../../utils/errors/AppError';
 import { encodePath } from '../../utils/pathEncoding';
 
 /** Characters with no special meaning to `printf`, or inside the quotes of any login shell. */
-const PRINTF_LITERAL_PATTERN = /[\w ./:=,+@]/;
+const PRINTF_LITERAL_PATTERN = /[\w ./:;=,+*?@&|~<>(){}[\]]/;
 
 /** PowerShell also ends a single-quoted string at a typographic single quote. */
 const POWERSHELL_QUOTE_PATTERN = /['\u2018-\u201b]/g;

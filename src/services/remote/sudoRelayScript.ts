@@ -34,6 +34,9 @@ stop_root_processes() { :; }
 stop_sudo_relay() { :; }`;
 
 /**
+ * Defines the hooks that the job script calls. Only root can signal what sudo started, so a cancel
+ * runs `kill` under sudo, with the last reply; an empty reply withdraws that password.
+ *
  * Several parent directories are tried, since one may be full or mounted `noexec`. With DISPLAY
  * set, even to nothing, a sudo that is called by its full path uses the helper too.
  */
@@ -64,7 +67,7 @@ start_sudo_relay() {
 }
 relay_sudo_password() {
   sudo_reply=$1
-  printf '%s\\n' "$sudo_reply" >&5
+  [ -z "$sudo_reply" ] || printf '%s\\n' "$sudo_reply" >&5
 }
 stop_root_processes() {
   [ -n "$relay_pid" ] && [ -e "$relay_directory/used" ] || return 0

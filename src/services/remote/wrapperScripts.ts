@@ -70,11 +70,14 @@ function buildPrintCommands(bytes: Uint8Array): string {
 /**
  * Runs `script` in a session of its own, between start and end markers. The script and its stdin
  * reach it through pipes, so they have no size limit, need no free disk and never show in `ps`.
+ * Descriptor 3 is the channel's stdin, 4 is the script, and 5 and 6 belong to the sudo relay.
  */
 export function buildJobScript(token: string, script: string, options: ScriptOptions): string {
   const { stdin = '', sudo, keepsLocale = false, isUninterruptible = false } = options;
   const sudoRelayFunctions =
     sudo === 'onDemand' ? buildSudoRelayFunctions(token, KILL_DELAY_SEC) : NO_SUDO_RELAY_FUNCTIONS;
+  // `cat` also waits for EOF, and then does nothing.
+  const watchdogCommand = isUninterruptible ? 'cat' : 'stop_job_at_eof';
   return `{
 job_script=${quoteShellArgument(script)}
 print_job_stdin() { ${buildPrintCommands(typeof stdin === 'string' ? encodeUtf8(stdin) : stdin)}; }
@@ -89,7 +92,7 @@ printf %s "$job_script" | {
   command -v setsid >/dev/null || setsid_command=
   print_job_stdin 2>/dev/null | $setsid_command sh -c 'eval "exec 4<&-; $(cat <&4)"' 3<&- 5>&- 6>&- &
   job_pid=$!
-  ${isUninterruptible ? 'cat' : 'stop_job_at_eof'} <&3 >/dev/null 2>&1 &
+  ${watchdogCommand} <&3 >/dev/null 2>&1 &
   watchdog_pid=$!
   {
     wait "$job_pid"
