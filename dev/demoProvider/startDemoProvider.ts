@@ -1,8 +1,34 @@
-import { LLMock } from '@copilotkit/aimock';
+import { LLMock, type Fixture } from '@copilotkit/aimock';
+import { COMMAND_REPLIES } from './replies/commands';
+import { EXPLANATION_REPLIES } from './replies/explanations';
+
+/** Together, about the speed of a hosted model. */
+const CHUNK_LENGTH = 10;
+const CHUNK_DELAY_MS = 20;
+
+const FALLBACK_REPLY: Fixture = {
+  match: { predicate: () => true },
+  response: {
+    content: `## No scripted answer for this
+
+The demo provider is **scripted**: it knows only the demo servers. To see it at work, run \`journalctl -u orders-api\` on web-01, select the output and tap Explain.
+
+For real answers, add a provider under Settings.`,
+  },
+};
+
+/** The first match wins. */
+const REPLIES: Fixture[] = [...COMMAND_REPLIES, ...EXPLANATION_REPLIES, FALLBACK_REPLY];
 
 /** Starts the scripted LLM server on a free loopback port. */
-export async function startDemoProvider(): Promise<LLMock> {
-  const provider = new LLMock({ host: '127.0.0.1', port: 0 });
+export async function startDemoProvider(chunkDelayMs = CHUNK_DELAY_MS): Promise<LLMock> {
+  const provider = new LLMock({
+    host: '127.0.0.1',
+    port: 0,
+    chunkSize: CHUNK_LENGTH,
+    latency: chunkDelayMs,
+  });
+  provider.addFixtures(REPLIES);
   await provider.start();
   return provider;
 }

@@ -4,7 +4,7 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import SquareTerminal from 'lucide-react-native/icons/square-terminal';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAsyncAction } from '../../hooks/useAsyncAction';

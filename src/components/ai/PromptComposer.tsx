@@ -57,7 +57,7 @@ export function PromptComposer({
           autoFocus={autoFocus}
           multiline
           returnKeyType="send"
-          submitBehavior="submit"
+          blurOnSubmit
           enablesReturnKeyAutomatically
           onSubmitEditing={sendText}
           style={styles.input}

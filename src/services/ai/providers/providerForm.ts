@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { providerKindSchema, type AiProvider, type ProviderKind } from '../../../types/ai';
 import { formatBaseUrl, getOrigin, parseBaseUrl } from './baseUrl';
+import { PROVIDER_PRESETS, type ProviderPreset } from './presets';
 
 const MAX_LABEL_LENGTH = 60;
 /** What an HTTP header can carry. */
@@ -48,9 +49,55 @@ function findApiKeyProblem(form: ProviderForm, savedProvider?: AiProvider): stri
   return form.kind === 'compatible' ? null : 'Enter your API key.';
 }
 
-function normalizeForm(form: ProviderForm): ProviderForm {
+function findLabelProblem(label: string): string | null {
+  if (label === '') {
+    return 'Enter a name.';
+  }
+  return label.length > MAX_LABEL_LENGTH ? `Use at most ${MAX_LABEL_LENGTH} characters.` : null;
+}
+
+export function createProviderForm(provider?: AiProvider): ProviderForm {
+  const { kind, name, baseUrl } = PROVIDER_PRESETS.openai;
+  return {
+    kind: provider?.kind ?? kind,
+    label: provider?.label ?? name,
+    baseUrl: provider?.baseUrl ?? baseUrl,
+    model: provider?.model ?? '',
+    apiKey: '',
+    keepsSavedKey: Boolean(provider?.apiKeyEnc),
+  };
+}
+
+/** Keeps what the user typed, unless `nextPreset` would send the key to another address. */
+export function applyPreset(
+  form: ProviderForm,
+  previousPreset: ProviderPreset,
+  nextPreset: ProviderPreset,
+): ProviderForm {
+  const label = form.label === previousPreset.name ? nextPreset.name : form.label;
+  if (nextPreset.kind === form.kind) {
+    return { ...form, label };
+  }
+  return {
+    ...form,
+    label,
+    kind: nextPreset.kind,
+    baseUrl: nextPreset.baseUrl,
+    model: '',
+    apiKey: '',
+  };
+}
+
+/** Removes what a paste adds, and completes the base URL. */
+export function normalizeProviderForm(form: ProviderForm): ProviderForm {
   const baseUrl = parseBaseUrl(form.baseUrl);
-  return baseUrl ? { ...form, baseUrl: formatBaseUrl(baseUrl, form.kind) } : form;
+  return {
+    ...form,
+    label: form.label.trim(),
+    baseUrl: baseUrl ? formatBaseUrl(baseUrl, form.kind) : form.baseUrl,
+    model: form.model.trim(),
+    apiKey: form.apiKey.trim().replace(/^Bearer\s+/i, ''),
+  };
 }
 
 export function createProviderFormSchema(
@@ -59,29 +106,24 @@ export function createProviderFormSchema(
   return z
     .object({
       kind: providerKindSchema,
-      label: z
-        .string()
-        .trim()
-        .min(1, 'Enter a name.')
-        .max(MAX_LABEL_LENGTH, `Use at most ${MAX_LABEL_LENGTH} characters.`),
+      label: z.string(),
       baseUrl: z.string(),
-      model: z.string().trim().min(1, 'Choose a model, or type its name.'),
-      apiKey: z
-        .string()
-        .trim()
-        .overwrite(apiKey => apiKey.replace(/^Bearer\s+/i, '')),
+      model: z.string(),
+      apiKey: z.string(),
       keepsSavedKey: z.boolean(),
     })
+    .overwrite(normalizeProviderForm)
     .superRefine((form, context) => {
       const problems = {
+        label: findLabelProblem(form.label),
         baseUrl: findBaseUrlProblem(form.baseUrl),
         apiKey: findApiKeyProblem(form, savedProvider),
+        model: form.model === '' ? 'Choose a model, or type its name.' : null,
       };
       for (const [fieldName, message] of Object.entries(problems)) {
         if (message) {
           context.addIssue({ code: 'custom', path: [fieldName], message });
         }
       }
-    })
-    .transform(normalizeForm);
+    });
 }

@@ -1,0 +1,104 @@
+import Boxes from 'lucide-react-native/icons/boxes';
+import { useEffect, useReducer, useState, type ReactNode } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import {
+  CheckMark,
+  EmptyState,
+  ErrorState,
+  ListRow,
+  LoadingState,
+  SearchField,
+  Separator,
+  Sheet,
+} from '../../../components/ui';
+import { useServices } from '../../../hooks/useServices';
+import { getOrigin } from '../../../services/ai/providers/baseUrl';
+import type { ProviderForm } from '../../../services/ai/providers/providerForm';
+import { spacing } from '../../../theme';
+
+interface Props {
+  form: ProviderForm;
+  providerId?: string;
+  onSelect(model: string): void;
+  onClose(): void;
+}
+
+function ModelList({ form, providerId, onSelect }: Props): ReactNode {
+  const { aiProviders } = useServices();
+  const [result, setResult] = useState<{ models: string[] } | { error: unknown } | null>(null);
+  const [attemptCount, reloadModels] = useReducer((count: number) => count + 1, 0);
+  const [query, setQuery] = useState('');
+
+  useEffect(() => {
+    const controller = new AbortController();
+    setResult(null);
+    aiProviders.listModels(form, providerId, controller.signal).then(
+      models => setResult({ models }),
+      error => controller.signal.aborted || setResult({ error }),
+    );
+    return () => controller.abort();
+  }, [aiProviders, attemptCount, form, providerId]);
+
+  if (!result) {
+    return <LoadingState message="Asking for the list of models…" />;
+  }
+  if ('error' in result) {
+    return <ErrorState error={result.error} onRetry={reloadModels} />;
+  }
+  const matchingModels = result.models.filter(model =>
+    model.toLowerCase().includes(query.trim().toLowerCase()),
+  );
+  return (
+    <>
+      <SearchField
+        placeholder="Search models"
+        value={query}
+        onChangeText={setQuery}
+        style={styles.search}
+      />
+      {matchingModels.length === 0 ? (
+        <EmptyState
+          icon={Boxes}
+          tone="neutral"
+          title="No models found"
+          message="Close this list and type the model’s name instead."
+        />
+      ) : (
+        <FlatList
+          data={matchingModels}
+          keyExtractor={model => model}
+          keyboardShouldPersistTaps="handled"
+          ItemSeparatorComponent={Separator}
+          renderItem={({ item: model }) => (
+            <ListRow
+              title={model}
+              role="radio"
+              aria-checked={model === form.model}
+              accessory={<CheckMark isChecked={model === form.model} />}
+              onPress={() => onSelect(model)}
+            />
+          )}
+        />
+      )}
+    </>
+  );
+}
+
+/** Lists the models that the endpoint in `form` offers. */
+export function ModelPickerSheet(props: Props): ReactNode {
+  return (
+    <Sheet
+      title="Choose a model"
+      subtitle={getOrigin(props.form.baseUrl)}
+      icon={Boxes}
+      hasOwnList
+      onClose={props.onClose}
+    >
+      <ModelList {...props} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { margin: spacing.lg, marginBottom: spacing.sm },
+});

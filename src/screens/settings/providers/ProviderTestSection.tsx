@@ -1,0 +1,86 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import PlugZap from 'lucide-react-native/icons/plug-zap';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+import {
+  AppText,
+  Button,
+  ErrorNotice,
+  Fill,
+  Notice,
+  Row,
+  Section,
+  Spinner,
+} from '../../../components/ui';
+import { useServices } from '../../../hooks/useServices';
+import type { ProviderForm } from '../../../services/ai/providers/providerForm';
+import { formatDuration } from '../../../utils/format';
+
+type TestState =
+  | { status: 'idle' | 'running' }
+  | { status: 'passed'; model: string; durationMs: number }
+  | { status: 'failed'; error: unknown };
+
+interface Props {
+  form: UseFormReturn<ProviderForm>;
+  providerId?: string;
+}
+
+/** Tests the values in the form, saved or not. */
+export function ProviderTestSection({ form, providerId }: Props): ReactNode {
+  const { aiProviders } = useServices();
+  const [test, setTest] = useState<TestState>({ status: 'idle' });
+  const activeTest = useRef<AbortController | null>(null);
+
+  // A result applies only to the values that were tested.
+  useEffect(() => {
+    const subscription = form.watch(cancelTest);
+    return () => {
+      subscription.unsubscribe();
+      activeTest.current?.abort();
+    };
+  }, [form]);
+
+  function cancelTest(): void {
+    activeTest.current?.abort();
+    setTest({ status: 'idle' });
+  }
+
+  async function runTest(values: ProviderForm): Promise<void> {
+    const controller = new AbortController();
+    activeTest.current = controller;
+    setTest({ status: 'running' });
+    const result = await aiProviders.testProvider(values, providerId, controller.signal).then(
+      (durationMs): TestState => ({ status: 'passed', model: values.model, durationMs }),
+      (error): TestState => ({ status: 'failed', error }),
+    );
+    if (!controller.signal.aborted) {
+      setTest(result);
+    }
+  }
+
+  return (
+    <Section isForm footer="The test sends one fixed sentence, and nothing about your servers.">
+      {test.status === 'passed' && (
+        <Notice
+          tone="primary"
+          icon={CircleCheck}
+          title="Provider works"
+          message={`${test.model} answered in ${formatDuration(test.durationMs)}.`}
+        />
+      )}
+      {test.status === 'failed' && <ErrorNotice error={test.error} />}
+      {test.status === 'running' ? (
+        <Row>
+          <Spinner />
+          <Fill>
+            <AppText color="foregroundSecondary">Waiting for the model…</AppText>
+          </Fill>
+          <Button label="Stop" onPress={cancelTest} />
+        </Row>
+      ) : (
+        <Button label="Test provider" icon={PlugZap} onPress={() => form.handleSubmit(runTest)()} />
+      )}
+    </Section>
+  );
+}
