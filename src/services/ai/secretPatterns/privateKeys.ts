@@ -95,7 +95,7 @@ function isPrivateBlock({ firstLineIndex, parts }: EncodedBlock, lines: Line[]):
   return (
     parts.length > 1 &&
     body.length >= MIN_UNMARKED_KEY_LENGTH &&
-    !/=[^=]/.test(body) &&
+    !/[=][^=]/.test(body) &&
     isBase64 &&
     !isPublic
   );

@@ -25,7 +25,7 @@ export const SYSTEM_QUERIES: ReadOnlyRule[] = [
   {
     programs: 'sysctl',
     forbiddenOptions: '-w -p -f --write --load --system',
-    when: rejectArgument(/=/),
+    when: rejectArgument(/[=]/),
   },
   { programs: 'sar dstat', forbiddenOptions: '-o --output' },
   { programs: 'fuser', forbiddenOptions: '-k --kill' },
@@ -92,7 +92,7 @@ export const SYSTEM_QUERIES: ReadOnlyRule[] = [
   { programs: 'apachectl apache2ctl caddy', subcommands: 'configtest|status|validate|version' },
   { programs: 'visudo haproxy', requiredOptions: '-c', allowedOptions: '-c -f -q' },
   { programs: 'logrotate', requiredOptions: '-d --debug', allowedOptions: '-d -v --debug' },
-  { programs: 'postconf doveconf', allowedOptions: '-n -d -h', when: rejectArgument(/=/) },
+  { programs: 'postconf doveconf', allowedOptions: '-n -d -h', when: rejectArgument(/[=]/) },
   { programs: 'postqueue', allowedOptions: '-p -j' },
   { programs: 'named-checkconf testparm' },
 
