@@ -26,7 +26,7 @@ function addErrorCode(error: Error): Error {
  * channel windows already bound the data in flight.
  */
 class TcpStream extends Duplex {
-  private pendingChunks: Uint8Array[] = [];
+  private readonly pendingChunks: Uint8Array[] = [];
   private isSocketOpen = true;
 
   constructor(private readonly socket: NativeSocket) {
@@ -45,6 +45,9 @@ class TcpStream extends Duplex {
       this.push(null);
     });
   }
+
+  /** The socket pushes data without being asked. */
+  _read(): void {}
 
   /** ssh2 writes each packet in several parts, and each native write is a TCP segment. */
   _write(chunk: Uint8Array, _encoding: string, onWritten: () => void): void {
