@@ -1,8 +1,8 @@
 import ServerOff from 'lucide-react-native/icons/server-off';
 import { useState, type ComponentType, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { ConnectionBanner } from '../../components/connection/ConnectionBanner';
-import { EmptyState, Screen, TitleBar } from '../../components/ui';
+import { EmptyState, Fill, Screen, TitleBar } from '../../components/ui';
 import { useIsVisible, VisibilityContext } from '../../hooks/useIsVisible';
 import { useRecord } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
@@ -43,7 +43,11 @@ function TabPage({ serverId, tab, isActive }: TabPageProps): ReactNode {
   }
   const TabComponent = TAB_COMPONENT_GETTERS[tab]();
   return (
-    <View style={isActive ? styles.activePage : styles.hiddenPage}>
+    <View
+      collapsable={false}
+      aria-hidden={!isActive}
+      style={[StyleSheet.absoluteFill, isActive ? styles.activePage : styles.hiddenPage]}
+    >
       <VisibilityContext value={isScreenVisible && isActive}>
         <TabComponent serverId={serverId} />
       </VisibilityContext>
@@ -55,6 +59,11 @@ export function ServerDetailScreen({ route, navigation }: ScreenProps<'ServerDet
   const { serverId, tab: activeTab = 'terminal' } = route.params;
   const server = useRecord(useServices().servers, serverId);
   const [titleBarSlots] = useState(createTitleBarSlots);
+
+  function selectTab(tab: ServerTab): void {
+    Keyboard.dismiss();
+    navigation.setParams({ tab });
+  }
 
   if (!server) {
     return (
@@ -72,24 +81,21 @@ export function ServerDetailScreen({ route, navigation }: ScreenProps<'ServerDet
     <TitleBarSlotsContext value={titleBarSlots}>
       <Screen
         key={serverId}
-        titleBar={
-          <ServerTitleBar
-            server={server}
-            activeTab={activeTab}
-            onSelectTab={tab => navigation.setParams({ tab })}
-          />
-        }
+        titleBar={<ServerTitleBar server={server} activeTab={activeTab} onSelectTab={selectTab} />}
       >
         <ConnectionBanner serverId={serverId} />
-        {SERVER_TABS.map(({ value }) => (
-          <TabPage key={value} serverId={serverId} tab={value} isActive={value === activeTab} />
-        ))}
+        <Fill>
+          {SERVER_TABS.map(({ value }) => (
+            <TabPage key={value} serverId={serverId} tab={value} isActive={value === activeTab} />
+          ))}
+        </Fill>
       </Screen>
     </TitleBarSlotsContext>
   );
 }
 
 const styles = StyleSheet.create({
-  activePage: { flex: 1 },
-  hiddenPage: { display: 'none' },
+  activePage: { zIndex: 1 },
+  // On iOS, `display: 'none'` destroys the native views, with their scroll positions and the editor's page.
+  hiddenPage: { opacity: 0, pointerEvents: 'none' },
 });
