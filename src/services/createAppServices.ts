@@ -69,8 +69,8 @@ export async function createAppServices(platform: PlatformServices): Promise<App
     ...(await createDiagnoseServices({ ...base, ...ai, ...containers })),
     ...(await createSnippetServices({ ...base, ...ai })),
     ...(await createCrashReportServices(core)),
+    ...(await createLockServices(base)),
   };
   // Sync starts last, when every collection is open.
-  const sync = await createSyncServices(core);
-  return { ...features, ...sync, ...(await createLockServices({ ...base, ...sync })) };
+  return { ...features, ...(await createSyncServices(core)) };
 }

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles, TOUCH_TARGET } from '../../theme';
 import { Icon } from './Icon';
+import { ListRow, type ListRowProps } from './ListRow';
 import { Touchable } from './Touchable';
 
 interface MarkProps {
@@ -39,6 +40,21 @@ export function Checkbox({ isChecked, accessibilityLabel, onPress }: Props): Rea
     >
       <CheckMark isChecked={isChecked} />
     </Touchable>
+  );
+}
+
+/** A list row that is one choice of several. */
+export function RadioRow({
+  isChecked,
+  ...rowProps
+}: { isChecked: boolean } & ListRowProps): ReactNode {
+  return (
+    <ListRow
+      role="radio"
+      aria-checked={isChecked}
+      accessory={<CheckMark isChecked={isChecked} />}
+      {...rowProps}
+    />
   );
 }
 

@@ -3,7 +3,7 @@ export { AppText } from './AppText';
 export { AppTextInput } from './AppTextInput';
 export { Button } from './Button';
 export { Card } from './Card';
-export { Checkbox, CheckMark } from './Checkbox';
+export { Checkbox, CheckMark, RadioRow } from './Checkbox';
 export { Chip } from './Chip';
 export { EmptyState, ErrorState, LoadingState } from './ContentState';
 export { Field, FieldError } from './Field';

@@ -1,12 +1,25 @@
 import type { CoreServices } from '../createCoreServices';
-import type { SshServices } from '../ssh/createSshServices';
 import type { RemoteServices } from '../remote/createRemoteServices';
-import type { SyncServices } from '../sync/createSyncServices';
+import { AppLock, lockSettingsSchema } from './AppLock';
 
-export interface LockServices {}
+export interface LockServices {
+  appLock: AppLock;
+}
 
-export async function createLockServices(
-  _services: CoreServices & SshServices & RemoteServices & SyncServices,
-): Promise<LockServices> {
-  return {};
+export async function createLockServices({
+  platform,
+  storage,
+  remote,
+  addCleanup,
+}: CoreServices & RemoteServices): Promise<LockServices> {
+  const appLock = new AppLock(storage.openSettings('lock', lockSettingsSchema), platform);
+  addCleanup(platform.lifecycle.subscribe(activity => appLock.handleActivityChange(activity)));
+  addCleanup(
+    appLock.store.subscribe(({ isLocked }) => {
+      if (isLocked) {
+        remote.forgetSudoPasswords();
+      }
+    }),
+  );
+  return { appLock };
 }

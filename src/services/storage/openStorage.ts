@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import type { PlatformServices } from '../../types/platformServices';
 import { LocalCollection } from './LocalCollection';
+import { eraseLocalDataIfRequested } from './localDataErasure';
 import { MasterKeyring } from './MasterKeyring';
 import { migrateDatabase } from './migrations';
 import { RecordCipher } from './RecordCipher';
@@ -30,6 +31,7 @@ export interface AppStorage {
 
 export async function openStorage(platform: StoragePlatform): Promise<AppStorage> {
   await migrateDatabase(platform.database);
+  await eraseLocalDataIfRequested(platform.database, platform.keyValueStore);
   const keyring = await MasterKeyring.open(platform);
   const cipher = new RecordCipher(keyring);
   const storedItems = await platform.keyValueStore.getAllItems();

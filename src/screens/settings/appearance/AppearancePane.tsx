@@ -3,7 +3,7 @@ import Sun from 'lucide-react-native/icons/sun';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { CheckMark, ListRow, ScreenScrollView, Section } from '../../../components/ui';
+import { RadioRow, ScreenScrollView, Section } from '../../../components/ui';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { useServices } from '../../../hooks/useServices';
 
@@ -29,12 +29,10 @@ export function AppearancePane(): ReactNode {
         footer="Terminals have their own theme for dark and for light, under Terminal theme."
       >
         {(['system', 'dark', 'light'] as const).map(colorScheme => (
-          <ListRow
+          <RadioRow
             key={colorScheme}
             {...COLOR_SCHEME_OPTIONS[colorScheme]}
-            role="radio"
-            aria-checked={colorScheme === selectedScheme}
-            accessory={<CheckMark isChecked={colorScheme === selectedScheme} />}
+            isChecked={colorScheme === selectedScheme}
             onPress={() =>
               appearanceSettings.updateValues({ colorScheme }).catch(dialogs.showError)
             }
