@@ -1,0 +1,45 @@
+import Bug from 'lucide-react-native/icons/bug';
+import Share from 'lucide-react-native/icons/share';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Button, EmptyState, Screen } from '../../components/ui';
+import { useServices } from '../../hooks/useServices';
+import type { CrashReport } from '../../services/crashReports/CrashReports';
+
+export interface RenderFailure {
+  error: unknown;
+  componentStack: string;
+}
+
+interface Props {
+  failure: RenderFailure;
+  onContinue(): void;
+}
+
+export function RecoveryScreen({ failure, onContinue }: Props): ReactNode {
+  const { crashReports, platform } = useServices();
+  const [report, setReport] = useState<CrashReport | null>(null);
+
+  useEffect(() => {
+    void crashReports.recordError(failure.error, failure.componentStack).then(setReport);
+  }, [crashReports, failure]);
+
+  return (
+    <Screen titleBar={null}>
+      <EmptyState
+        icon={Bug}
+        tone="warning"
+        title="This screen stopped working"
+        message="Your saved data is safe, and your terminals and transfers are still running."
+      >
+        <Button label="Back to servers" variant="primary" onPress={onContinue} />
+        {report && (
+          <Button
+            label="Share report"
+            icon={Share}
+            onPress={() => platform.system.shareText(report.text)}
+          />
+        )}
+      </EmptyState>
+    </Screen>
+  );
+}
