@@ -2,8 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { AiProvider } from '../../src/types/ai';
 
 /** A provider without an API key, to which the user has already agreed to send data. */
-export function buildProvider(overrides: Partial<AiProvider> = {}): AiProvider {
-  const baseUrl = overrides.baseUrl ?? 'https://llm.example.com/v1';
+export function buildProvider(baseUrl: string, overrides: Partial<AiProvider> = {}): AiProvider {
   return {
     id: randomUUID(),
     kind: 'compatible',

@@ -12,7 +12,9 @@ export async function createAiTestServices(providerOverrides: Partial<AiProvider
   const server = buildServer();
   await services.servers.saveRecord(server);
   if (providerOverrides) {
-    await services.aiProviders.records.saveRecord(buildProvider(providerOverrides));
+    await services.aiProviders.records.saveRecord(
+      buildProvider('https://llm.example.com/v1', providerOverrides),
+    );
   }
   return { services, llm, server };
 }

@@ -9,7 +9,7 @@ interface ScriptedCommand {
 }
 
 /** The first match wins. */
-const POSIX_COMMANDS: ScriptedCommand[] = [
+export const POSIX_COMMANDS: ScriptedCommand[] = [
   {
     request: /\b(?:delete|remove|rm|wipe)\b.*? ([/~][\w./-]*\w)/i,
     command: 'rm -rf $1',
@@ -143,7 +143,7 @@ export const POSIX_EXAMPLES = [
   'restart nginx',
   'delete the old release builds',
 ];
-export const WINDOWS_EXAMPLES = ['list the services', 'show the files in this folder'];
+const WINDOWS_EXAMPLES = ['list the services', 'show the files in this folder'];
 
 function createFixture(
   systemMessage: string[],

@@ -1,11 +1,11 @@
 import type { AiProvider } from '../../../src/types/ai';
 import { buildProvider } from '../../support/buildProvider';
 import type { PreviewApp } from './PreviewApp';
-import { getTerminalLinePoint } from './terminal';
+import { getTerminalLinePoint, waitForShellPrompt } from './terminal';
 
 /** Seed records for a default provider at `serverUrl`, such as an aimock's, that needs no consent. */
 export function buildProviderRecords(serverUrl: string, overrides: Partial<AiProvider> = {}) {
-  const provider = buildProvider({ baseUrl: `${serverUrl}/v1`, ...overrides });
+  const provider = buildProvider(`${serverUrl}/v1`, overrides);
   return [
     { type: 'aiProvider', value: provider },
     { type: 'defaultAiProvider', value: { id: 'defaultAiProvider', providerId: provider.id } },
@@ -20,6 +20,12 @@ export function agreeToSend(app: PreviewApp) {
 export async function sendAiMessage(app: PreviewApp, text: string) {
   await app.fillField('Message to AI', text);
   await app.tapButton('Send');
+}
+
+export async function openAskAi(app: PreviewApp, serverName: string) {
+  await app.openServer(serverName);
+  await waitForShellPrompt(app);
+  await app.tapButton('Ask AI');
 }
 
 export function getAskAiPanel({ page }: PreviewApp) {

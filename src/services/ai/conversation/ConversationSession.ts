@@ -7,8 +7,9 @@ import type {
 } from '../../../types/ai';
 import type { PlatformServices } from '../../../types/platformServices';
 import { AppError, hasErrorCode } from '../../../utils/errors/AppError';
-import type { LlmClient } from '../llm/types';
+import type { LlmClient, StopReason } from '../llm/types';
 import type { ProviderRegistry } from '../providers/ProviderRegistry';
+import { endsInsideFence } from '../reply/markdownBlocks';
 import { removeReasoning } from '../reply/reasoning';
 import type { ConversationArchive } from './ConversationArchive';
 import { prepareOutgoingText } from './outgoingText';
@@ -52,6 +53,14 @@ export interface SessionState {
   /** Why the last request failed, or null. */
   error: unknown;
   sentRequest: SentRequest | null;
+}
+
+/** Does not trust `complete` for a reply that ends inside a code block, where a command may be cut. */
+function verifyStopReason(stopReason: StopReason, content: string): StopReason {
+  if (stopReason === 'complete' && content === '') {
+    throw new AppError('replyEmpty', 'completion has no text outside its reasoning');
+  }
+  return endsInsideFence(content) ? 'truncated' : stopReason;
 }
 
 /** One open conversation. Every AI request of the app goes through `sendMessage`. */
@@ -221,10 +230,7 @@ export class ConversationSession {
         signal: controller.signal,
         onToken: handleToken,
       });
-      if (stopReason === 'complete' && removeReasoning(buffer.text) === '') {
-        throw new AppError('replyEmpty', 'completion has no text outside its reasoning');
-      }
-      saveReply(stopReason);
+      saveReply(verifyStopReason(stopReason, removeReasoning(buffer.text)));
     } catch (error) {
       if (controller.signal.aborted) {
         saveReply(buffer.text.length > MAX_REPLY_LENGTH ? 'truncated' : 'cancelled');

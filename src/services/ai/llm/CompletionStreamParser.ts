@@ -1,6 +1,7 @@
 import { createParser } from 'eventsource-parser';
 import { AppError } from '../../../utils/errors/AppError';
-import { createResponseError, hasErrorField, parseJson } from './providerErrors';
+import { parseJson } from '../parseJson';
+import { createResponseError, hasErrorField } from './providerErrors';
 import type { LlmProtocol, StopReason, StreamUpdate } from './types';
 
 const END_MARKER = '[DONE]';

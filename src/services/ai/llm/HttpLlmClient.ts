@@ -2,11 +2,12 @@ import { z } from 'zod';
 import type { NetworkMonitor } from '../../../types/device';
 import type { HttpRequest, HttpStreamClient } from '../../../types/http';
 import { AppError, hasErrorCode } from '../../../utils/errors/AppError';
+import { parseJson } from '../parseJson';
 import { buildEndpointUrl } from '../providers/baseUrl';
 import { ANTHROPIC_PROTOCOL } from './anthropicProtocol';
 import { CompletionStreamParser } from './CompletionStreamParser';
 import { OPENAI_PROTOCOL } from './openAiProtocol';
-import { createResponseError, isSuccessStatus, parseJson } from './providerErrors';
+import { createResponseError, isSuccessStatus } from './providerErrors';
 import type { CompletionRequest, LlmClient, LlmEndpoint, LlmProtocol, StopReason } from './types';
 
 /** A self-hosted server loads its model first, and a reasoning model may send nothing meanwhile. */

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { AppError } from '../../../utils/errors/AppError';
 import type { ErrorCode } from '../../../utils/errors/errorMessages';
+import { parseJson } from '../parseJson';
 
 /** Enough for a few sentences. Some servers echo the whole request in their message. */
 const MAX_DETAIL_LENGTH = 400;
@@ -18,15 +19,6 @@ const errorMessageSchema = z.union([
   z.object({ detail: z.string() }).transform(body => body.detail),
   messageFieldSchema,
 ]);
-
-/** Returns undefined if `text` is not JSON. */
-export function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
-}
 
 export function hasErrorField(payload: unknown): boolean {
   return (

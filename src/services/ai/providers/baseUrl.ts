@@ -1,4 +1,4 @@
-import { isValid, process as parseIpAddress } from 'ipaddr.js';
+import ipaddr from 'ipaddr.js';
 import type { ProviderKind } from '../../../types/ai';
 
 /** React Native's `URL` neither validates nor normalizes, and it misreads IPv6 hosts. */
@@ -20,8 +20,8 @@ export interface BaseUrl {
 
 function isLocalHost(host: string): boolean {
   const address = host.replace(/^\[|\]$|\.$/g, '');
-  if (isValid(address)) {
-    return PRIVATE_IP_RANGES.includes(parseIpAddress(address).range());
+  if (ipaddr.isValid(address)) {
+    return PRIVATE_IP_RANGES.includes(ipaddr.process(address).range());
   }
   return !address.includes('.') || address.endsWith('.local');
 }

@@ -1,4 +1,6 @@
+import { z } from 'zod';
 import type { RiskLevel } from '../commandRisk';
+import { parseJson } from '../parseJson';
 import { extractRating, parseAnswerBlocks } from './answerBlocks';
 import { looksLikeCommand, removePrompts, startsWithPrompt } from './shellText';
 
@@ -6,7 +8,13 @@ import { looksLikeCommand, removePrompts, startsWithPrompt } from './shellText';
 const OFFERED_INLINE_CODE =
   /^`+([^`\n]+)`+$|(?:\b(?:run|use|try|execute|command(?: is)?)|:\**) +`+([^`\n]+)`+/gim;
 const NEGATED_OFFER = /(?:not|never|n['’]t) (?:run|use|try|execute) +`/i;
+const COMMAND_LABEL = /^\**command:\** +(?!`)/im;
 const EXPLANATION_LABEL = /^(?:explanation|description):\s*/i;
+
+const jsonProposalSchema = z.object({
+  command: z.string().min(1),
+  explanation: z.string().catch(''),
+});
 
 export interface CommandProposal {
   command: string;
@@ -47,29 +55,7 @@ function findCommandEnd(lines: string[], startIndex: number): number {
   return endIndex === -1 ? lines.length : endIndex;
 }
 
-function parseUnfencedReply(reply: string): CommandProposal | null {
-  const { text, suggestedLevel } = extractRating(reply);
-  const lines = text.split('\n');
-  const inlineCommands = [...text.matchAll(OFFERED_INLINE_CODE)]
-    .map(match => match[1] ?? match[2])
-    .filter(looksLikeCommand);
-  let command: string;
-  let proseLines: string[];
-  if (inlineCommands.length > 0) {
-    if (inlineCommands.length > 1 || NEGATED_OFFER.test(text)) {
-      return null;
-    }
-    [command] = inlineCommands;
-    proseLines = lines.filter(line => line.replaceAll('`', '') !== inlineCommands[0]);
-  } else {
-    const startIndex = looksLikeCommand(lines[0]) ? 0 : lines.findIndex(startsWithPrompt);
-    if (startIndex === -1) {
-      return null;
-    }
-    const endIndex = findCommandEnd(lines, startIndex);
-    command = lines.slice(startIndex, endIndex).join('\n');
-    proseLines = [...lines.slice(0, startIndex), '', ...lines.slice(endIndex)];
-  }
+function createProposal(command: string, proseLines: string[]): CommandProposal {
   const paragraphs = proseLines
     .join('\n')
     .split('\n\n')
@@ -78,22 +64,61 @@ function parseUnfencedReply(reply: string): CommandProposal | null {
   return {
     command: removePrompts(command, 'bash'),
     language: 'bash',
-    suggestedLevel,
     ...describeCommand(paragraphs),
   };
 }
 
-/** Returns null unless `reply` proposes exactly one command. Such a reply is shown as Markdown. */
+function findJsonCommand(text: string): CommandProposal | null {
+  const fields = jsonProposalSchema.safeParse(parseJson(text)).data;
+  return fields ? createProposal(fields.command, [fields.explanation]) : null;
+}
+
+/** Finds a command that starts the reply, or that follows a prompt or a label. */
+function findBareCommand(text: string): CommandProposal | null {
+  const lines = text.replace(COMMAND_LABEL, '$ ').split('\n');
+  const startIndex = looksLikeCommand(lines[0]) ? 0 : lines.findIndex(startsWithPrompt);
+  if (startIndex === -1) {
+    return null;
+  }
+  const endIndex = findCommandEnd(lines, startIndex);
+  const proseLines = [...lines.slice(0, startIndex), '', ...lines.slice(endIndex)];
+  return createProposal(lines.slice(startIndex, endIndex).join('\n'), proseLines);
+}
+
+function findInlineCommand(text: string): CommandProposal | null {
+  const commands = [...text.matchAll(OFFERED_INLINE_CODE)]
+    .map(match => match[1] ?? match[2])
+    .filter(looksLikeCommand);
+  if (commands.length !== 1 || NEGATED_OFFER.test(text)) {
+    return null;
+  }
+  const [command] = commands;
+  return createProposal(
+    command,
+    text.split('\n').filter(line => line.replaceAll('`', '') !== command),
+  );
+}
+
+/** Returns null unless `reply` proposes exactly one command. Any other reply is shown as Markdown. */
 export function parseCommandProposal(reply: string): CommandProposal | null {
   const blocks = parseAnswerBlocks(reply);
   const paragraphs = blocks.flatMap(block => (block.kind === 'prose' ? [block.source] : []));
-  const [codeBlock, ...otherCodeBlocks] = blocks.filter(block => block.kind !== 'prose');
-  if (!codeBlock) {
-    return parseUnfencedReply(paragraphs.join('\n\n'));
+  const commandBlocks = blocks.filter(block => block.kind === 'command');
+  // An untagged block beside a command is sample output. A tagged one, such as a file, must be shown.
+  const taggedBlock = blocks
+    .filter(block => block.kind === 'code')
+    .find(block => block.language !== '');
+  if (taggedBlock) {
+    return commandBlocks.length === 0 ? findJsonCommand(taggedBlock.code) : null;
   }
-  if (codeBlock.kind !== 'command' || otherCodeBlocks.length > 0) {
+  if (commandBlocks.length === 1) {
+    const [{ code, language, suggestedLevel }] = commandBlocks;
+    return { command: code, language, suggestedLevel, ...describeCommand(paragraphs) };
+  }
+  if (paragraphs.length < blocks.length) {
     return null;
   }
-  const { code, language, suggestedLevel } = codeBlock;
-  return { command: code, language, suggestedLevel, ...describeCommand(paragraphs) };
+  const { text, suggestedLevel } = extractRating(paragraphs.join('\n\n'));
+  const proposal = findJsonCommand(text) ?? findInlineCommand(text) ?? findBareCommand(text);
+  return proposal && { ...proposal, suggestedLevel };
 }

@@ -1,4 +1,8 @@
 const OPENING_FENCE = /^([ \t]*(?:(?:[-*+]|\d+[.)]) +)?)(`{3,}|~{3,})([^`]*)$/;
+/** Small models put a fence on a line with other text, which Markdown does not allow. */
+const OPENING_FENCE_AFTER_TEXT = /^([^`\n]*[a-z][:.]) *(```[a-z]+)$/gm;
+const SINGLE_LINE_FENCE = /^```(bash|sh|powershell) ([a-zA-Z][\w-]*(?: [^`\n]*)?)```$/gm;
+const CLOSING_FENCE_AFTER_CODE = /^(```[a-z]*\n[^`\n]*[^`\s])```$/gm;
 const TOP_LEVEL_LIST_ITEM = /^(?:[-*+]|\d+[.)]) /;
 
 export interface ProseBlock {
@@ -15,6 +19,13 @@ export interface CodeBlock {
 }
 
 export type MarkdownBlock = ProseBlock | CodeBlock;
+
+function moveFencesToOwnLines(text: string): string {
+  return text
+    .replace(OPENING_FENCE_AFTER_TEXT, '$1\n$2')
+    .replace(SINGLE_LINE_FENCE, '```$1\n$2\n```')
+    .replace(CLOSING_FENCE_AFTER_CODE, '$1\n```');
+}
 
 function measureIndent(line: string): number {
   return line.length - line.trimStart().length;
@@ -38,7 +49,7 @@ function startsProseBlock(line: string, previousLine = ''): boolean {
  * `text` changes only the last blocks, so a streaming view can keep the earlier ones.
  */
 export function splitMarkdownBlocks(text: string): MarkdownBlock[] {
-  const lines = text.replaceAll('\r\n', '\n').split('\n');
+  const lines = moveFencesToOwnLines(text.replaceAll('\r\n', '\n')).split('\n');
   const blocks: MarkdownBlock[] = [];
   let proseLines: string[] = [];
 
@@ -77,4 +88,9 @@ export function splitMarkdownBlocks(text: string): MarkdownBlock[] {
   }
   endProseBlock();
   return blocks;
+}
+
+export function endsInsideFence(text: string): boolean {
+  const lastBlock = splitMarkdownBlocks(text).at(-1);
+  return lastBlock?.kind === 'code' && !lastBlock.isClosed;
 }

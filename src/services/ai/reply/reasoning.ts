@@ -1,6 +1,6 @@
 const OPENING_TAGS = ['<think>', '<thinking>', '<reasoning>'];
 /** A block starts a line, so that a tag inside a command, as in `grep '<think>'`, is kept. */
-const REASONING_BLOCK = /(^|\n)[ \t]*<(think|thinking|reasoning)>[\s\S]*?(?:<\/\2>|$)/gi;
+const REASONING_BLOCK = /(^|\n)(?:[ \t]*<(think|thinking|reasoning)>[\s\S]*?(?:<\/\2>|$))+/gi;
 /** Some chat templates put the opening tag in the prompt, so the reply has only the closing one. */
 const UNOPENED_REASONING_BLOCK = /^[\s\S]*?<\/think>[ \t]*\r?\n/i;
 

@@ -28,6 +28,8 @@ const PROGRAM_START =
   /^(?:[a-z][\w.+-]*(?: |$)|[.~]?\/[\w./-]+ |[A-Z][a-z]+-[A-Z]\w+|[A-Z_]+=\S* [a-z])/;
 const SHELL_SYNTAX = / (?:--?[a-zA-Z]|[.~]?\/|\| |&& )/;
 const SENTENCE_END = /[a-z)][.?!:]$/i;
+/** `listen 443;`, `server {` or `port = 22`. */
+const CONFIGURATION_SYNTAX = /[^\\];$| \{$|^\S+ = /;
 const PROSE_WORD =
   /\b(?:the|a|an|is|are|i|you|your|it|this|that|to|no|not|yes|ok|sorry|hello|please|cannot)\b/i;
 /** `sudo systemctl restart nginx` has four. Longer text without shell syntax is probably prose. */
@@ -56,7 +58,7 @@ export function looksLikeCommand(code: string): boolean {
   if (startsWithPrompt(line)) {
     return true;
   }
-  if (!PROGRAM_START.test(line) || SENTENCE_END.test(line)) {
+  if (!PROGRAM_START.test(line) || SENTENCE_END.test(line) || CONFIGURATION_SYNTAX.test(line)) {
     return false;
   }
   const [leadingWords] = line.split(/['"]/)[0].split(SHELL_SYNTAX);
