@@ -16,9 +16,8 @@ interface ServerTerminalsContext extends Omit<SessionContext, 'getTheme'> {
 export class ServerTerminals {
   sessions: TerminalSession[] = [];
   activeSession: TerminalSession | undefined;
-  /** The colours that programs are told about. */
-  theme: TerminalTheme | undefined;
 
+  private theme: TerminalTheme | undefined;
   private connection: ServerConnection | null = null;
   private size = DEFAULT_SIZE;
   private readonly sessionsWithActivity = new Set<TerminalSession>();
@@ -86,6 +85,11 @@ export class ServerTerminals {
     }
   }
 
+  /** Sets the colours that programs are told about when they ask. */
+  setTheme(theme: TerminalTheme): void {
+    this.theme = theme;
+  }
+
   /** The other tabs follow when they are selected. */
   resize(size: TerminalSize): void {
     this.size = size;
@@ -123,5 +127,12 @@ export class ServerTerminals {
   dispose(): void {
     this.connection = null;
     this.sessions.forEach(session => session.dispose());
+  }
+
+  private recordActivity(session: TerminalSession): void {
+    if (session !== this.activeSession && !this.sessionsWithActivity.has(session)) {
+      this.sessionsWithActivity.add(session);
+      this.context.onChange();
+    }
   }
 }

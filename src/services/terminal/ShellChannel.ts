@@ -1,4 +1,5 @@
 import type { ChannelExit, SshChannel, TerminalSize } from '../../types/ssh';
+import { AppError } from '../../utils/errors/AppError';
 import type { ServerConnection } from '../ssh/ServerConnection';
 
 interface ShellListener {
@@ -73,5 +74,11 @@ export class ShellChannel {
     } else {
       this.deferredCalls.push(call);
     }
+  }
+}
+
+export function assertShellIsOpen(shell: ShellChannel | null): void {
+  if (!shell || shell.isClosed) {
+    throw new AppError('terminalNotRunning', 'shell is null or closed');
   }
 }

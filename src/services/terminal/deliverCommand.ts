@@ -1,6 +1,7 @@
 import { AppError } from '../../utils/errors/AppError';
 import { assertCommandIsVisible, encodeExecution, encodeInsertion } from './commandInput';
 import { readLogicalLine } from './emulator/bufferText';
+import { assertShellIsOpen } from './ShellChannel';
 import type { TerminalManager } from './TerminalManager';
 import type { TerminalSession } from './TerminalSession';
 
@@ -49,12 +50,6 @@ async function waitForEmptyPrompt(session: TerminalSession): Promise<void> {
   }
 }
 
-function assertShellIsRunning(session: TerminalSession, shell: TerminalSession['shell']): void {
-  if (!shell || shell.isClosed) {
-    throw new AppError('terminalNotRunning', `the shell of terminal ${session.id} is closed`);
-  }
-}
-
 function sendCommand(session: TerminalSession, { command, mode }: DeliveryRequest): void {
   const { emulator, input } = session.model;
   const context = {
@@ -80,7 +75,7 @@ async function deliverToSession(
 ): Promise<boolean> {
   await waitForEmptyPrompt(session);
   const { shell, model } = session;
-  assertShellIsRunning(session, shell);
+  assertShellIsOpen(shell);
   if (!isAtEmptyPrompt(session)) {
     const { buffer } = model.emulator;
     const cursorLine = readLogicalLine(buffer, buffer.baseY + buffer.cursorY).text.trim();
@@ -89,7 +84,7 @@ async function deliverToSession(
       return false;
     }
     // The answer applies to the shell that the user saw, not to one that a reconnect has started.
-    assertShellIsRunning(session, shell);
+    assertShellIsOpen(shell);
     if (destination === 'newTerminal') {
       return deliverToSession(terminals, terminals.openTerminal(request.serverId), request);
     }

@@ -1,5 +1,8 @@
 import { expect } from '@playwright/test';
+import type { Server } from '../../../src/types/server';
+import type { Sshd } from '../../support/sshd';
 import type { PreviewApp } from './PreviewApp';
+import { buildSshdRecords } from './sshdRecords';
 
 /** The text that VoiceOver reads: one element for each line in view. */
 export function getTerminalOutput({ page }: PreviewApp) {
@@ -32,4 +35,37 @@ export async function getTerminalLinePoint(app: PreviewApp, text: string | RegEx
   const line = getTerminalOutput(app).getByText(text, { exact: true }).last();
   const { x, y } = (await line.boundingBox())!;
   return { x: x + 30, y: y + 8 };
+}
+
+/** Launches the app with `sshd` as its only server, and waits for the first prompt. */
+export async function openSshdTerminal(
+  app: PreviewApp,
+  sshd: Sshd,
+  overrides: Partial<Server> = {},
+) {
+  await app.launch({ scenario: 'fresh', records: buildSshdRecords(sshd, overrides) });
+  await app.openServer('local');
+  await waitForShellPrompt(app);
+}
+
+/** A compact window has the action in the server's menu. */
+export async function tapTerminalAction(
+  app: PreviewApp,
+  name: 'Find' | 'Terminal theme' | 'Run snippet',
+) {
+  if (app.isCompact) {
+    await app.tapButton('Server actions');
+    await app.tapMenuItem(name);
+  } else {
+    await app.tapButton(name);
+  }
+}
+
+export async function openNewTerminal(app: PreviewApp) {
+  if (app.isCompact) {
+    await app.tapButton(/^\d+ terminals?/);
+    await app.tapMenuItem('New terminal');
+  } else {
+    await app.tapButton('New terminal');
+  }
 }

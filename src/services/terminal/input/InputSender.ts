@@ -1,3 +1,4 @@
+import { ListenerSet } from '../../../utils/ListenerSet';
 import type { TerminalViewport } from '../display/TerminalViewport';
 import type { TerminalEmulator } from '../emulator/TerminalEmulator';
 import type { PromptTracker } from '../PromptTracker';
@@ -8,6 +9,10 @@ import { encodePaste, sanitizePaste } from './pasteEncoding';
 
 /** Sends keys, pastes and touches in the encodings that the running program has asked for. */
 export class InputSender {
+  private readonly scrollResetListeners = new ListenerSet();
+  /** Reports each return to the end of the scrollback, which must also stop any momentum. */
+  readonly subscribeToScrollResets = this.scrollResetListeners.subscribe;
+
   /** Programs scroll by whole lines. This is the rest of the drag so far. */
   private unsentLineCount = 0;
 
@@ -71,21 +76,34 @@ export class InputSender {
       if (usesWheel) {
         this.sendMouseAction(stepCount < 0 ? 'wheelUp' : 'wheelDown', cell);
       } else {
-        this.sendKey({ name: stepCount < 0 ? 'up' : 'down' });
+        this.sendScrollKey(stepCount < 0 ? 'up' : 'down');
       }
     }
     return true;
   }
 
   scrollToEnd(): void {
+    this.scrollResetListeners.emit();
     this.viewport.scrollToEnd();
     this.tmuxScrollback.leaveCopyMode();
+  }
+
+  clearScrollback(): void {
+    this.scrollToEnd();
+    this.emulator.clearScrollback();
   }
 
   /** The X10 protocol has neither releases nor a wheel. */
   private tracksAllButtons(): boolean {
     const { mouseTrackingMode } = this.emulator.xterm.modes;
     return mouseTrackingMode !== 'none' && mouseTrackingMode !== 'x10';
+  }
+
+  private sendScrollKey(name: 'up' | 'down'): void {
+    const { applicationCursorKeysMode } = this.emulator.xterm.modes;
+    this.viewport.setSelection(null);
+    this.prompt.recordMouseAction();
+    this.emulator.sendInput(encodeKey({ name }, NO_MODIFIERS, applicationCursorKeysMode));
   }
 
   private sendMouseAction(action: MouseAction, cell: ScreenCell): void {
