@@ -6,6 +6,7 @@ import { setBaseline } from './changeMarks';
 import { COMMANDS, goToLine, insertText } from './commands';
 import { DocumentSet } from './DocumentSet';
 import { applySearch } from './search';
+import { findSyntaxProblem } from './syntaxCheck';
 
 const view = new EditorView({ parent: document.body });
 const documents = new DocumentSet(view);
@@ -23,6 +24,12 @@ function handleMessage(message: AppMessage): void {
       break;
     case 'closeDocument':
       documents.closeDocument(message.documentId);
+      break;
+    case 'checkSyntax':
+      postToApp({
+        type: 'syntaxResult',
+        problem: findSyntaxProblem(message.text, message.languageId),
+      });
       break;
     case 'setBaseline':
       view.dispatch({ effects: setBaseline.of(view.state.toText(message.baselineText)) });

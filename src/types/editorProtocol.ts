@@ -57,10 +57,14 @@ export type LanguageId = z.infer<typeof languageIdSchema>;
 
 const countSchema = z.int().nonnegative();
 
-/** The result of CodeMirror's `ChangeSet.toJSON`. */
-export const serializedChangesSchema = z.array(
-  z.union([countSchema, z.tuple([countSchema], z.string())]),
-);
+const checkedLanguageIdSchema = languageIdSchema.extract(['json', 'jsonc', 'yaml']);
+export type CheckedLanguageId = z.infer<typeof checkedLanguageIdSchema>;
+
+const syntaxProblemSchema = z.object({ lineNumber: z.int().positive(), reason: z.string() });
+export type SyntaxProblem = z.infer<typeof syntaxProblemSchema>;
+
+/** The result of CodeMirror's `ChangeSet.toJSON`. `ChangeSet.fromJSON` validates the items. */
+export const serializedChangesSchema = z.custom<unknown[]>(Array.isArray);
 export type SerializedChanges = z.infer<typeof serializedChangesSchema>;
 
 const selectionSchema = z.object({ anchor: countSchema, head: countSchema });
@@ -134,6 +138,11 @@ export const appMessageSchema = z.discriminatedUnion('type', [
     search: searchOptionsSchema.nullable(),
   }),
   z.object({ type: z.literal('closeDocument'), documentId: countSchema }),
+  z.object({
+    type: z.literal('checkSyntax'),
+    text: z.string(),
+    languageId: checkedLanguageIdSchema,
+  }),
   // The remaining messages apply to the document that is shown.
   z.object({ type: z.literal('setBaseline'), baselineText: z.string() }),
   z.object({ type: z.literal('runCommand'), name: commandNameSchema }),
@@ -158,6 +167,7 @@ export const pageMessageSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('ready') }),
   z.object({ type: z.literal('update'), documentId: countSchema, update: documentUpdateSchema }),
   z.object({ type: z.literal('searchResult'), result: searchResultSchema }),
+  z.object({ type: z.literal('syntaxResult'), problem: syntaxProblemSchema.nullable() }),
   z.object({ type: z.literal('shortcut'), shortcut: shortcutSchema }),
 ]);
 export type PageMessage = z.infer<typeof pageMessageSchema>;

@@ -4,12 +4,14 @@ import type { Unsubscribe } from '../../types/device';
 import { pageMessageSchema } from '../../types/editorProtocol';
 import type {
   AppMessage,
+  CheckedLanguageId,
   DocumentOptions,
   EditorAppearance,
   EditorCommandName,
   EditorShortcut,
   SearchOptions,
   SearchResult,
+  SyntaxProblem,
 } from '../../types/editorProtocol';
 import type { EditorHostHandle } from '../../types/nativeViews';
 import { ListenerSet } from '../../utils/ListenerSet';
@@ -43,6 +45,8 @@ export class EditorPageClient {
   private content: PageContent | null = null;
   private documents: PageDocument[] = [];
   private nextDocumentId = 0;
+  /** The page answers syntax checks in request order. */
+  private syntaxResolvers: ((problem: SyntaxProblem | null) => void)[] = [];
 
   readonly attachHost = (host: EditorHostHandle | null): void => {
     this.host = host;
@@ -55,6 +59,7 @@ export class EditorPageClient {
     switch (message.type) {
       case 'ready':
         this.documents = [];
+        this.syntaxResolvers = [];
         this.store.setState({ isReady: true });
         this.sendContent();
         break;
@@ -65,6 +70,9 @@ export class EditorPageClient {
         break;
       case 'searchResult':
         this.store.setState({ searchResult: message.result });
+        break;
+      case 'syntaxResult':
+        this.syntaxResolvers.shift()?.(message.problem);
         break;
       case 'shortcut':
         this.shortcutListeners.emit(message.shortcut);
@@ -91,6 +99,14 @@ export class EditorPageClient {
       .filter(pageDocument => !isRetained(pageDocument))
       .forEach(({ documentId }) => this.postMessage({ type: 'closeDocument', documentId }));
     this.documents = this.documents.filter(isRetained);
+  }
+
+  /** Needs a ready page, and never settles if the page unloads first. */
+  findSyntaxProblem(text: string, languageId: CheckedLanguageId): Promise<SyntaxProblem | null> {
+    return new Promise(resolve => {
+      this.syntaxResolvers.push(resolve);
+      this.postMessage({ type: 'checkSyntax', text, languageId });
+    });
   }
 
   runCommand(name: EditorCommandName): void {

@@ -21,7 +21,7 @@ interface TextBufferState {
  */
 export class TextBuffer {
   readonly store: StoreApi<TextBufferState>;
-  private readonly editListeners = new ListenerSet();
+  private readonly editListeners = new ListenerSet<ChangeSet>();
   readonly subscribeToEdits = this.editListeners.subscribe;
   private changes: ChangeSet;
   /** Follows `changes`. Composing each keystroke into those would be slow after a Replace all. */
@@ -75,7 +75,7 @@ export class TextBuffer {
     const doc = changeSet.apply(state.doc);
     this.recentChanges = this.recentChanges?.compose(changeSet) ?? changeSet;
     this.store.setState({ doc, isModified: !doc.eq(state.baseline), selection, changedRangeCount });
-    this.editListeners.emit();
+    this.editListeners.emit(changeSet);
   }
 
   /** Keeps the current text, so that edits made during a save stay unsaved edits. */

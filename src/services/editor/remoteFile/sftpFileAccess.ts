@@ -1,0 +1,82 @@
+import { SFTP_CHUNK_BYTES } from '../../../types/sftp';
+import type { SftpClient, SftpHandle } from '../../../types/sftp';
+import { concatenateBytes } from '../../../utils/bytes';
+import { AppError } from '../../../utils/errors/AppError';
+import { readRemoteRange, writeRemoteRange } from '../../files/sftpStreams';
+import { isBinary, MAX_WHOLE_FILE_BYTES, TAIL_BYTES } from './fileContent';
+import type { FileWrite, RemoteFileBytes } from './fileContent';
+import { assertFiniteFile, isKernelPath } from './kernelFiles';
+
+const FILE_TYPE_MASK = 0o170000;
+const REGULAR_FILE_TYPE = 0o100000;
+
+/** Reads to the real end: a file in /proc reports size 0, and a log can grow meanwhile. */
+async function readRemainder(
+  sftp: SftpClient,
+  handle: SftpHandle,
+  head: Uint8Array,
+  size: number,
+): Promise<Uint8Array> {
+  const chunks = [head];
+  let position = head.length;
+  let hasMore = head.length === SFTP_CHUNK_BYTES;
+  while (hasMore && position <= MAX_WHOLE_FILE_BYTES) {
+    const length = Math.max(0, size - position) + SFTP_CHUNK_BYTES;
+    const chunk = await readRemoteRange(sftp, handle, position, length);
+    chunks.push(chunk);
+    position += chunk.length;
+    hasMore = chunk.length === length;
+  }
+  return concatenateBytes(chunks);
+}
+
+export async function readFileWithSftp(sftp: SftpClient, path: string): Promise<RemoteFileBytes> {
+  const [{ mode, size }, realPath] = await Promise.all([
+    sftp.getAttributes(path),
+    sftp.resolvePath(path),
+  ]);
+  // Opening a FIFO would block the server's SFTP process, which every feature shares.
+  if ((mode & FILE_TYPE_MASK) !== REGULAR_FILE_TYPE) {
+    throw new AppError('notRegularFile', `the file has mode ${mode.toString(8)}`);
+  }
+  assertFiniteFile(realPath);
+  const attributes = { size, mode: mode & ~FILE_TYPE_MASK, isKernelFile: isKernelPath(realPath) };
+  const handle = await sftp.openFile(path, 'r');
+  try {
+    const head = await readRemoteRange(sftp, handle, 0, SFTP_CHUNK_BYTES);
+    if (isBinary(head)) {
+      return { ...attributes, bytes: head, isTail: false };
+    }
+    const isTail = size > MAX_WHOLE_FILE_BYTES;
+    const bytes = isTail
+      ? await readRemoteRange(sftp, handle, size - TAIL_BYTES, TAIL_BYTES)
+      : await readRemainder(sftp, handle, head, size);
+    return { ...attributes, bytes, isTail };
+  } finally {
+    // The reply cannot change the result, and waiting for it would cost a round trip.
+    sftp.closeHandle(handle).catch(() => {});
+  }
+}
+
+/** Uses the write order of `writeFileWithShell`, which survives a full disk. A disconnect can interrupt it. */
+export async function writeFileWithSftp(
+  sftp: SftpClient,
+  { path, bytes, expected, mode }: FileWrite,
+): Promise<void> {
+  const oldSize = expected?.size ?? 0;
+  const handle = expected ? await sftp.openFile(path, 'r+') : await sftp.openFile(path, 'wx', mode);
+  try {
+    try {
+      await writeRemoteRange(sftp, handle, oldSize, bytes.subarray(oldSize));
+    } catch (error) {
+      await sftp.truncateFile(handle, oldSize);
+      throw error;
+    }
+    await writeRemoteRange(sftp, handle, 0, bytes.subarray(0, oldSize));
+    if (bytes.length < oldSize) {
+      await sftp.truncateFile(handle, bytes.length);
+    }
+  } finally {
+    await sftp.closeHandle(handle);
+  }
+}
