@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { AnswerSheet } from '../../components/ai/AnswerSheet';
+import { useTerminalCommandTarget } from '../../hooks/useTerminalCommandTarget';
+import type { OpenFile } from '../../services/editor/OpenFile';
+import { getBaseName } from '../../services/files/remotePath';
+
+interface Props {
+  file: OpenFile;
+  selectedText: string;
+  onClose(): void;
+}
+
+export function ExplainSheet({ file, selectedText, onClose }: Props): ReactNode {
+  const target = useTerminalCommandTarget(file.serverId);
+  return (
+    <AnswerSheet
+      key={selectedText}
+      serverId={file.serverId}
+      purpose="explain"
+      title="Explain"
+      question={`Explain this part of the file ${getBaseName(file.path)}.`}
+      attachment={selectedText}
+      target={target}
+      onClose={onClose}
+    />
+  );
+}
