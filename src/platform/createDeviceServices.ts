@@ -1,4 +1,5 @@
 import { createCloudKitStore, createDeviceSystem } from 'rackside-native';
+import { argon2 } from 'react-native-quick-crypto';
 import { XhrStreamClient } from '../services/http/XhrStreamClient';
 import { createSshKeyCodec } from '../services/keys/sshKeyCodec';
 import { Ssh2Transport } from '../services/ssh/Ssh2Transport';
@@ -30,7 +31,7 @@ export function createDeviceServices(): PlatformServices {
   const lifecycle = createLifecycle();
   return {
     sshTransport: new Ssh2Transport({ crypto, openSocket: openTcpSocket }),
-    sshKeyCodec: createSshKeyCodec(crypto),
+    sshKeyCodec: createSshKeyCodec(crypto, argon2),
     http: new XhrStreamClient(),
     crypto,
     database: createDatabase(),
