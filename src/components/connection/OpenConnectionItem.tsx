@@ -1,6 +1,7 @@
 import Unplug from 'lucide-react-native/icons/unplug';
 import type { ReactNode } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
+import { useStore } from 'zustand';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useOpenServer } from '../../hooks/useOpenServer';
 import { useRecord } from '../../hooks/useRecords';
@@ -23,14 +24,17 @@ interface Props {
 
 export function OpenConnectionItem({ serverId, isActive, isCompact }: Props): ReactNode {
   const styles = useStyles();
-  const { servers } = useServices();
+  const { servers, terminals } = useServices();
   const { shell } = useUiStores();
   const dialogs = useDialogs();
   const openServer = useOpenServer();
   const { disconnect } = useConnectionActions(serverId);
   const server = useRecord(servers, serverId);
   const state = useConnectionState(serverId);
-  const terminalCount = 0;
+  const terminalCount = useStore(
+    terminals.store,
+    ({ tabsByServerId }) => tabsByServerId[serverId]?.length ?? 0,
+  );
   if (!server || !state) {
     return null;
   }
