@@ -1,0 +1,103 @@
+import ListFilter from 'lucide-react-native/icons/list-filter';
+import Tag from 'lucide-react-native/icons/tag';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Chip, IconButton, Row, SearchField, SegmentedControl } from '../../../components/ui';
+import { useLayout } from '../../../hooks/useLayout';
+import { spacing } from '../../../theme';
+import type { ServerFilters } from './useServerFilters';
+
+function StatusControl({ filters }: { filters: ServerFilters }): ReactNode {
+  return (
+    <SegmentedControl
+      accessibilityLabel="Status"
+      segments={[
+        { value: 'all', label: `All ${filters.countServers('all')}` },
+        { value: 'online', label: `Online ${filters.countServers('online')}` },
+        { value: 'offline', label: `Offline ${filters.countServers('offline')}` },
+      ]}
+      value={filters.statusFilter}
+      onChange={filters.setStatusFilter}
+      style={styles.statusControl}
+    />
+  );
+}
+
+/** The search field, and a button that reveals the filters that do not fit beside it. */
+export function FilterBar({ filters }: { filters: ServerFilters }): ReactNode {
+  const { isCompact } = useLayout();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const hasTags = filters.allTags.length > 0;
+  const hasCollapsibleFilter =
+    filters.selectedTags.length > 0 || (isCompact && filters.statusFilter !== 'all');
+  // A filter that hides servers is never hidden itself.
+  const showsFilters = isExpanded || hasCollapsibleFilter;
+
+  function toggleFilters(): void {
+    setIsExpanded(!showsFilters);
+    filters.setSelectedTags([]);
+    if (isCompact) {
+      filters.setStatusFilter('all');
+    }
+  }
+
+  function toggleTag(tag: string): void {
+    const { selectedTags } = filters;
+    filters.setSelectedTags(
+      selectedTags.includes(tag)
+        ? selectedTags.filter(other => other !== tag)
+        : [...selectedTags, tag],
+    );
+  }
+
+  const filterButton = (
+    <IconButton
+      icon={isCompact ? ListFilter : Tag}
+      accessibilityLabel={showsFilters ? 'Hide filters' : 'Show filters'}
+      variant={showsFilters ? 'accent' : 'plain'}
+      onPress={toggleFilters}
+    />
+  );
+  return (
+    <View style={styles.bar}>
+      <Row gap={spacing.md}>
+        <SearchField
+          placeholder="Search by name or hostname"
+          value={filters.query}
+          onChangeText={filters.setQuery}
+          accessory={(isCompact || hasTags) && filterButton}
+          style={styles.search}
+        />
+        {!isCompact && <StatusControl filters={filters} />}
+      </Row>
+      {showsFilters && isCompact && <StatusControl filters={filters} />}
+      {showsFilters && hasTags && (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.tagScroller}
+          contentContainerStyle={styles.tags}
+        >
+          {filters.allTags.map(tag => (
+            <Chip
+              key={tag}
+              label={tag}
+              isSelected={filters.selectedTags.includes(tag)}
+              onPress={() => toggleTag(tag)}
+            />
+          ))}
+        </ScrollView>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { gap: spacing.md },
+  search: { flex: 1 },
+  statusControl: { minWidth: 288 },
+  // A chip's touch target is taller than the chip.
+  tagScroller: { marginVertical: -6 },
+  tags: { gap: spacing.sm },
+});
