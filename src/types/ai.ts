@@ -34,7 +34,10 @@ const assistantMessageSchema = z.object({
   status: z.enum(['streaming', 'complete', 'truncated', 'cancelled', 'failed']),
   createdAt: z.number(),
 });
-export type AssistantMessage = z.infer<typeof assistantMessageSchema>;
+export interface AssistantMessage extends z.infer<typeof assistantMessageSchema> {
+  /** Replaces `content` in storage and in later requests. A stored message is already redacted. */
+  redactedContent?: string;
+}
 export type AssistantMessageStatus = AssistantMessage['status'];
 
 export type ConversationMessage = UserMessage | AssistantMessage;

@@ -43,7 +43,7 @@ const LOGROTATE_ANSWER = `## Let logrotate set the owner
 
 Use this rule in \`/etc/logrotate.d/orders\`:
 
-\`\`\`nginx
+\`\`\`text
 /var/log/orders/*.log {
   daily
   rotate 14

@@ -1,18 +1,21 @@
 import Check from 'lucide-react-native/icons/check';
 import Paperclip from 'lucide-react-native/icons/paperclip';
-import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useRef, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View, type TextInput } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useLayout } from '../../hooks/useLayout';
 import { radius, spacing, TOUCH_TARGET } from '../../theme';
 import type { CommandTarget } from '../../types/commandTarget';
-import { AppText, Fill, Row, StatusBadge, Touchable } from '../ui';
+import { AppText, Button, Fill, Row, StatusBadge, Touchable } from '../ui';
 import { AskAiReply } from './AskAiReply';
 import { PromptComposer } from './PromptComposer';
 import { ProviderSwitcher } from './ProviderSwitcher';
 import { useConversation } from './useConversation';
 
 /** Leaves some terminal rows visible above a long reply. */
-const MAX_WINDOW_HEIGHT_FRACTION = 0.58;
+const MAX_HEIGHT_FRACTION = 0.62;
+/** Below this height, in points, as above an open keyboard, a review card and the composer do not both fit. */
+const MIN_FULL_LAYOUT_HEIGHT = 640;
 
 interface Props {
   serverId: string;
@@ -27,9 +30,17 @@ interface Props {
 export function AskAiPanel({ serverId, target, getRecentOutput, onClose }: Props): ReactNode {
   const conversation = useConversation({ serverId, purpose: 'command' });
   const { isCompact, screenMargin } = useLayout();
-  const maxHeight = useWindowDimensions().height * MAX_WINDOW_HEIGHT_FRACTION;
+  const frameHeight = useSafeAreaFrame().height;
+  const maxHeight = frameHeight * MAX_HEIGHT_FRACTION;
   const paddingHorizontal = isCompact ? spacing.sm : screenMargin;
   const [attachesOutput, setAttachesOutput] = useState(false);
+  const input = useRef<TextInput>(null);
+  const [isComposing, setIsComposing] = useState(false);
+  const isComposerCollapsed =
+    frameHeight < MIN_FULL_LAYOUT_HEIGHT &&
+    conversation.reply !== null &&
+    !conversation.isBusy &&
+    !isComposing;
   const followUpPlaceholder = isCompact
     ? 'Refine or ask again…'
     : 'Refine this command or describe another…';
@@ -72,20 +83,36 @@ export function AskAiPanel({ serverId, target, getRecentOutput, onClose }: Props
         alwaysBounceVertical={false}
       >
         <AskAiReply conversation={conversation} target={target} onClose={onClose} />
+        {isComposerCollapsed && (
+          <Button
+            label="Refine or ask again"
+            variant="accent"
+            onPress={() => input.current?.focus()}
+          />
+        )}
       </ScrollView>
-      <PromptComposer
-        placeholder={conversation.reply ? followUpPlaceholder : 'Describe what you need…'}
-        autoFocus
-        toolbar={toolbar}
-        isBusy={conversation.isBusy}
-        onSend={text =>
-          conversation.sendMessage({
-            text,
-            attachment: attachesOutput ? getRecentOutput() : undefined,
-          })
-        }
-        onStop={conversation.stopReply}
-      />
+      <View
+        aria-hidden={isComposerCollapsed}
+        collapsable={false}
+        style={isComposerCollapsed && styles.collapsed}
+      >
+        <PromptComposer
+          ref={input}
+          onFocus={() => setIsComposing(true)}
+          onBlur={() => setIsComposing(false)}
+          placeholder={conversation.reply ? followUpPlaceholder : 'Describe what you need…'}
+          autoFocus
+          toolbar={toolbar}
+          isBusy={conversation.isBusy}
+          onSend={text =>
+            conversation.sendMessage({
+              text,
+              attachment: attachesOutput ? getRecentOutput() : undefined,
+            })
+          }
+          onStop={conversation.stopReply}
+        />
+      </View>
     </View>
   );
 }
@@ -93,6 +120,8 @@ export function AskAiPanel({ serverId, target, getRecentOutput, onClose }: Props
 const styles = StyleSheet.create({
   panel: { flexShrink: 1, gap: spacing.sm, paddingVertical: spacing.sm },
   reply: { flexGrow: 0, borderRadius: radius.pill },
+  // The composer stays mounted, so that it keeps its text and can take the focus.
+  collapsed: { height: 0, marginTop: -spacing.sm, overflow: 'hidden' },
   toolbar: { paddingLeft: spacing.lg, paddingRight: 10 },
   attachSwitch: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
 });

@@ -1,19 +1,21 @@
 import type { LucideIcon } from 'lucide-react-native';
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import Scissors from 'lucide-react-native/icons/scissors';
-import Unplug from 'lucide-react-native/icons/unplug';
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
-import { reviewCommand, type ReviewOptions } from '../../services/ai/commandReview';
+import {
+  reviewCommand,
+  reviewEditedCommand,
+  type ReviewOptions,
+} from '../../services/ai/commandReview';
 import { removeHiddenCharacters } from '../../services/ai/hiddenCharacters';
-import { REDACTION_PLACEHOLDER } from '../../services/ai/redaction';
 import { createThemedStyles, radius, spacing, textVariants } from '../../theme';
 import type { AssistantMessageStatus } from '../../types/ai';
 import type { CommandTarget } from '../../types/commandTarget';
 import { CodeBlock } from '../code/CodeBlock';
-import { AppText, AppTextInput, Icon, Row, Spinner, StatusBadge } from '../ui';
+import { AppText, AppTextInput, Row, Spinner, StatusBadge } from '../ui';
 import { CommandActions } from './CommandActions';
+import { CommandCautions } from './CommandCautions';
 import { formatReasons } from './formatReasons';
 import { PanelCard, PanelCardHeader } from './PanelCard';
 import { RiskBadge } from './RiskBadge';
@@ -40,18 +42,6 @@ interface Props extends ReviewOptions {
   onClose?(): void;
   /** Called after the command was run or inserted. */
   onSent?(): void;
-}
-
-function Caution({ icon, message }: { icon: LucideIcon; message: string }): ReactNode {
-  const styles = useStyles();
-  return (
-    <Row gap={6}>
-      <Icon icon={icon} size={15} color="statusWarning" />
-      <AppText variant="detail" color="statusWarning" style={styles.fill}>
-        {message}
-      </AppText>
-    </Row>
-  );
 }
 
 function UnfinishedCommandCard({
@@ -87,13 +77,13 @@ function UnfinishedCommandCard({
           ? 'You can run this once the answer is complete.'
           : 'The answer didn’t finish, so this can’t be run.'}
       </AppText>
-      {notice}
       {children}
+      {notice}
     </PanelCard>
   );
 }
 
-function CompleteCommandCard(props: Props): ReactNode {
+function CompleteCommandCard({ isWide, ...props }: Props & { isWide: boolean }): ReactNode {
   const {
     command,
     target,
@@ -105,14 +95,15 @@ function CompleteCommandCard(props: Props): ReactNode {
   } = props;
   const { dialect, suggestedLevel, classifyRisk } = props;
   const styles = useStyles();
-  const [width, handleLayout] = useMeasuredWidth();
   const [editedCommand, setEditedCommand] = useState<string | null>(null);
   const [isEditing, setIsEditing] = useState(false);
-  const review = useMemo(
-    () => reviewCommand(editedCommand ?? command, { dialect, suggestedLevel, classifyRisk }),
-    [classifyRisk, command, dialect, editedCommand, suggestedLevel],
-  );
-  const isWide = width >= MIN_WIDE_LAYOUT_WIDTH;
+  const review = useMemo(() => {
+    const options = { dialect, suggestedLevel, classifyRisk };
+    return editedCommand === null
+      ? reviewCommand(command, options)
+      : reviewEditedCommand(editedCommand, command, options);
+  }, [classifyRisk, command, dialect, editedCommand, suggestedLevel]);
+  const isDestructive = review.risk.level === 'destructive';
   const badge = <RiskBadge level={review.risk.level} />;
 
   function handleSent(): void {
@@ -121,7 +112,7 @@ function CompleteCommandCard(props: Props): ReactNode {
   }
 
   return (
-    <PanelCard isAccented={props.onClose !== undefined} onLayout={handleLayout}>
+    <PanelCard isAccented={props.onClose !== undefined}>
       {header ?? (
         <PanelCardHeader
           title={title}
@@ -142,23 +133,14 @@ function CompleteCommandCard(props: Props): ReactNode {
           style={styles.editor}
         />
       ) : (
-        <CodeBlock code={review.command} language={language} canCopy />
-      )}
-      {review.hadHiddenCharacters && (
-        <Caution
-          icon={EyeOff}
-          message="Invisible characters were removed. What you see is what runs."
+        <CodeBlock
+          code={review.command}
+          language={language}
+          isDestructive={isDestructive}
+          canCopy
         />
       )}
-      {review.hasRedactionPlaceholder && (
-        <Caution
-          icon={EyeOff}
-          message={`Tap Edit and replace ${REDACTION_PLACEHOLDER} with the real value first.`}
-        />
-      )}
-      {!target.isConnected && (
-        <Caution icon={Unplug} message={`${target.serverName} is disconnected right now.`} />
-      )}
+      <CommandCautions review={review} target={target} />
       <View style={[styles.footer, isWide && styles.wideFooter]}>
         <View style={[styles.summary, isWide && styles.fill]}>
           {explanation && editedCommand === null ? (
@@ -168,7 +150,7 @@ function CompleteCommandCard(props: Props): ReactNode {
             {header ? badge : null}
             <AppText
               variant="footnote"
-              color={review.risk.level === 'destructive' ? 'statusError' : 'foregroundTertiary'}
+              color={isDestructive ? 'statusError' : 'foregroundTertiary'}
               style={styles.fill}
             >
               {formatReasons(review.risk.reasons)}
@@ -194,11 +176,21 @@ function CompleteCommandCard(props: Props): ReactNode {
 
 /** The one path from a proposed command to a server: classify, review, confirm, run. */
 export function CommandReviewCard({ replyStatus = 'complete', ...props }: Props): ReactNode {
-  if (replyStatus !== 'complete') {
-    return <UnfinishedCommandCard {...props} replyStatus={replyStatus} />;
-  }
-  // The key discards the edit of a previous command.
-  return <CompleteCommandCard key={props.command} {...props} />;
+  const [width, handleLayout] = useMeasuredWidth();
+  return (
+    <View onLayout={handleLayout}>
+      {replyStatus === 'complete' ? (
+        // The key discards the edit of a previous command.
+        <CompleteCommandCard
+          key={props.command}
+          {...props}
+          isWide={width >= MIN_WIDE_LAYOUT_WIDTH}
+        />
+      ) : (
+        <UnfinishedCommandCard {...props} replyStatus={replyStatus} />
+      )}
+    </View>
+  );
 }
 
 const useStyles = createThemedStyles(colors => ({

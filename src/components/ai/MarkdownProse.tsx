@@ -110,6 +110,7 @@ const useStyles = createThemedStyles(colors => {
   const cell = { flex: 1, padding: spacing.sm, ...textVariants.detail };
   return {
     body: { ...textVariants.body, lineHeight: 22, color: colors.foregroundSecondary, gap: 6 },
+    paragraph: { marginVertical: 2 },
     textgroup: { flexShrink: 1 },
     heading1: heading,
     heading2: heading,

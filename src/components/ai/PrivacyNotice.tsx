@@ -17,17 +17,18 @@ export function PrivacyNotice({ sentRequest }: { sentRequest: SentRequest | null
   const providerLabel =
     sentRequest?.recipient.label ?? defaultProvider?.label ?? 'your AI provider';
   const notice = (
-    <Row gap={6}>
-      <Icon icon={CloudUpload} size={14} color="foregroundTertiary" />
-      <AppText variant="footnote" color="foregroundTertiary" style={styles.text}>
-        Requests leave this device and go to {providerLabel}
-        {sentRequest && ' · '}
+    <Row gap={6} style={styles.notice}>
+      <Icon icon={CloudUpload} size={15} color="foregroundTertiary" />
+      <Row style={styles.texts}>
+        <AppText variant="footnote" color="foregroundTertiary" style={styles.sentence}>
+          Requests leave this device and go to {providerLabel}
+        </AppText>
         {sentRequest && (
           <AppText variant="footnoteStrong" color="primary">
             View what was sent
           </AppText>
         )}
-      </AppText>
+      </Row>
     </Row>
   );
   if (!sentRequest) {
@@ -46,5 +47,7 @@ export function PrivacyNotice({ sentRequest }: { sentRequest: SentRequest | null
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1 },
+  notice: { alignItems: 'flex-start' },
+  texts: { flex: 1, flexWrap: 'wrap', rowGap: 0 },
+  sentence: { flexShrink: 1 },
 });

@@ -5,15 +5,15 @@ import { useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { createThemedStyles, radius, spacing, textVariants, TOUCH_TARGET } from '../../theme';
 import { AppTextInput, Icon, IconButton, Row, Separator } from '../ui';
+import type { AppTextInputProps } from '../ui/AppTextInput';
 
-interface Props {
+interface Props extends Pick<AppTextInputProps, 'ref' | 'autoFocus' | 'onFocus' | 'onBlur'> {
   placeholder: string;
   isBusy: boolean;
   /** Resolves true if the text was sent. Otherwise the field keeps it. */
   onSend(text: string): Promise<boolean>;
   onStop(): void;
   icon?: LucideIcon;
-  autoFocus?: boolean;
   /** A row of controls above the field. */
   toolbar?: ReactNode;
 }
@@ -25,8 +25,8 @@ export function PromptComposer({
   onSend,
   onStop,
   icon,
-  autoFocus,
   toolbar,
+  ...inputProps
 }: Props): ReactNode {
   const styles = useStyles();
   const [text, setText] = useState('');
@@ -54,13 +54,13 @@ export function PromptComposer({
           placeholder={placeholder}
           value={text}
           onChangeText={setText}
-          autoFocus={autoFocus}
           multiline
           returnKeyType="send"
           blurOnSubmit
           enablesReturnKeyAutomatically
           onSubmitEditing={sendText}
           style={styles.input}
+          {...inputProps}
         />
         <View style={styles.button}>
           {isBusy ? (

@@ -3,6 +3,8 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Scissors from 'lucide-react-native/icons/scissors';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useServices } from '../../hooks/useServices';
 import { useAppNavigation } from '../../navigation/routes';
 import { hasErrorCode } from '../../utils/errors/AppError';
 import { describeError } from '../../utils/errors/describeError';
@@ -24,6 +26,8 @@ const UNFINISHED_NOTICES = {
 /** Shows that a request is waiting, or why it has no complete reply. Otherwise renders nothing. */
 export function ReplyStatus({ conversation }: { conversation: ConversationController }): ReactNode {
   const { reply, error, isBusy, retryRequest } = conversation;
+  const { system } = useServices().platform;
+  const [openSettings] = useAsyncAction(() => system.openSettings());
   const navigation = useAppNavigation();
   const provider = useDefaultProvider();
   const retryButton = (
@@ -62,6 +66,9 @@ export function ReplyStatus({ conversation }: { conversation: ConversationContro
             isCompact
             onPress={() => navigation.navigate('ProviderEditor', { providerId: provider.id })}
           />
+        )}
+        {hasErrorCode(error, 'localNetworkDenied') && (
+          <Button label="Open Settings" isCompact onPress={() => openSettings()} />
         )}
         {retryButton}
       </ErrorNotice>

@@ -28,7 +28,7 @@ export function useConfirmDestructive(): (request: DestructiveCommand) => Promis
           to undo it.
         </>
       ),
-      details: <CodeBlock code={command} language={language} />,
+      details: <CodeBlock code={command} language={language} isDestructive />,
       confirmLabel: 'Run anyway',
       isDestructive: true,
     });

@@ -10,10 +10,11 @@ interface Props {
   code: string;
   language: string;
   canCopy?: boolean;
+  isDestructive?: boolean;
 }
 
 /** Highlighted code in a box. Long lines wrap, so that no part is hidden beyond the edge. */
-export function CodeBlock({ code, language, canCopy }: Props): ReactNode {
+export function CodeBlock({ code, language, canCopy, isDestructive }: Props): ReactNode {
   const styles = useStyles();
   const copyText = useCopyText();
   return (
@@ -21,6 +22,7 @@ export function CodeBlock({ code, language, canCopy }: Props): ReactNode {
       <HighlightedCode
         code={code}
         language={language}
+        isDestructive={isDestructive}
         selectable
         style={[styles.code, canCopy && styles.codeBesideButton]}
       />

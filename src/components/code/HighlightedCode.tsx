@@ -1,20 +1,25 @@
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { useTheme } from '../../theme';
+import { useTheme, type ColorName } from '../../theme';
 import { AppText } from '../ui';
 import { highlightCode } from './highlightCode';
+
+const COMMAND_COLORS: ColorName[] = ['primary', 'violet'];
 
 interface Props extends Pick<TextProps, 'numberOfLines' | 'selectable' | 'style'> {
   code: string;
   /** A Markdown fence's language, such as `bash`, `python` or `json`. */
   language: string;
   variant?: 'monospace' | 'monospaceSmall';
+  /** Draws commands and their flags in the error colour. */
+  isDestructive?: boolean;
 }
 
 export function HighlightedCode({
   code,
   language,
   variant = 'monospace',
+  isDestructive,
   style,
   ...textProps
 }: Props): ReactNode {
@@ -22,11 +27,16 @@ export function HighlightedCode({
   const spans = useMemo(
     () =>
       highlightCode(code, language).map(({ text, color }, index) => (
-        <Text key={index} style={{ color: colors[color] }}>
+        <Text
+          key={index}
+          style={{
+            color: colors[isDestructive && COMMAND_COLORS.includes(color) ? 'statusError' : color],
+          }}
+        >
           {text}
         </Text>
       )),
-    [code, colors, language],
+    [code, colors, isDestructive, language],
   );
   return (
     <AppText variant={variant} style={[styles.code, style]} {...textProps}>

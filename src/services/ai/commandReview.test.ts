@@ -1,4 +1,4 @@
-import { reviewCommand } from './commandReview';
+import { reviewCommand, reviewEditedCommand } from './commandReview';
 import { removeHiddenCharacters } from './hiddenCharacters';
 
 test('removes every control and default-ignorable code point', () => {
@@ -46,3 +46,17 @@ test('does not let the model lower the risk level', () => {
     'destructive',
   );
 });
+
+test.each([
+  ['./cleanup.sh', './cleanup.sh --all', 'destructive'],
+  ['./cleanup.sh', 'cat cleanup.sh', 'readOnly'],
+  ['rm -rf /srv/old', 'mkdir /srv/new', 'mutating'],
+])(
+  'rates %s, which the model called destructive, after an edit to %s as %s',
+  (proposedCommand, editedCommand, expectedLevel) => {
+    expect(
+      reviewEditedCommand(editedCommand, proposedCommand, { suggestedLevel: 'destructive' }).risk
+        .level,
+    ).toBe(expectedLevel);
+  },
+);

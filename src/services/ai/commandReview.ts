@@ -49,3 +49,19 @@ export function reviewCommand(
     hasRedactionPlaceholder: containsRedactionPlaceholder(command),
   };
 }
+
+/** The model's rating carries over only if it was above the classifier's, and the edit can still write. */
+export function reviewEditedCommand(
+  editedCommand: string,
+  proposedCommand: string,
+  options: ReviewOptions,
+): CommandReview {
+  const unratedOptions = { ...options, suggestedLevel: undefined };
+  const review = reviewCommand(editedCommand, unratedOptions);
+  if (!options.suggestedLevel || review.risk.level === 'readOnly') {
+    return review;
+  }
+  const proposedRisk = reviewCommand(proposedCommand, unratedOptions).risk;
+  const wasRaised = raiseRisk(proposedRisk, options.suggestedLevel).level !== proposedRisk.level;
+  return wasRaised ? { ...review, risk: raiseRisk(review.risk, options.suggestedLevel) } : review;
+}

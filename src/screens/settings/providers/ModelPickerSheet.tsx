@@ -2,11 +2,10 @@ import Boxes from 'lucide-react-native/icons/boxes';
 import { useEffect, useReducer, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import {
-  CheckMark,
   EmptyState,
   ErrorState,
-  ListRow,
   LoadingState,
+  RadioRow,
   SearchField,
   Separator,
   Sheet,
@@ -70,11 +69,9 @@ function ModelList({ form, providerId, onSelect }: Props): ReactNode {
           keyboardShouldPersistTaps="handled"
           ItemSeparatorComponent={Separator}
           renderItem={({ item: model }) => (
-            <ListRow
+            <RadioRow
               title={model}
-              role="radio"
-              aria-checked={model === form.model}
-              accessory={<CheckMark isChecked={model === form.model} />}
+              isChecked={model === form.model}
               onPress={() => onSelect(model)}
             />
           )}

@@ -2,15 +2,15 @@ import type { Conversation, ConversationMessage } from '../../../types/ai';
 import { ListenerSet } from '../../../utils/ListenerSet';
 import type { CoreServices } from '../../createCoreServices';
 import type { LocalCollection, LocalRecordList } from '../../storage/LocalCollection';
-import { redactSecrets } from '../redaction';
 
 function prepareStoredMessage(message: ConversationMessage): ConversationMessage {
   if (message.role === 'user') {
     return message;
   }
   return {
-    ...message,
-    content: redactSecrets(message.content).text,
+    role: 'assistant',
+    createdAt: message.createdAt,
+    content: message.redactedContent ?? message.content,
     // If the app is terminated before the next save, this is how the reply ended.
     status: message.status === 'streaming' ? 'cancelled' : message.status,
   };

@@ -1,33 +1,29 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type {
-  AssistantMessageStatus,
+  AssistantMessage,
   Conversation,
   ConversationPurpose,
   UserMessage,
 } from '../../../types/ai';
 import type { PlatformServices } from '../../../types/platformServices';
 import { AppError, hasErrorCode } from '../../../utils/errors/AppError';
-import type { LlmClient, StopReason } from '../llm/types';
+import type { LlmClient } from '../llm/types';
 import type { ProviderRegistry } from '../providers/ProviderRegistry';
-import { endsInsideFence } from '../reply/markdownBlocks';
-import { removeReasoning } from '../reply/reasoning';
 import type { ConversationArchive } from './ConversationArchive';
 import { prepareOutgoingText } from './outgoingText';
 import type { PreparedRequest, RequestOptions, RequestPreparer } from './RequestPreparer';
 import { buildSentRequest, type SentRequest } from './sentRequest';
-import { TokenBuffer } from './TokenBuffer';
+import { streamReply } from './streamReply';
 
 /** Two lines of a row in the conversation list. */
 const MAX_TITLE_LENGTH = 100;
-/** Ends a self-hosted model that repeats itself forever. Real answers, with reasoning, are far shorter. */
-export const MAX_REPLY_LENGTH = 200_000;
 
 export interface SessionDependencies {
   llm: LlmClient;
   providers: ProviderRegistry;
   preparer: RequestPreparer;
   archive: ConversationArchive;
-  platform: Pick<PlatformServices, 'crypto' | 'clock'>;
+  platform: Pick<PlatformServices, 'crypto' | 'clock' | 'backgroundTask'>;
 }
 
 export interface SessionSubject {
@@ -53,14 +49,6 @@ export interface SessionState {
   /** Why the last request failed, or null. */
   error: unknown;
   sentRequest: SentRequest | null;
-}
-
-/** Does not trust `complete` for a reply that ends inside a code block, where a command may be cut. */
-function verifyStopReason(stopReason: StopReason, content: string): StopReason {
-  if (stopReason === 'complete' && content === '') {
-    throw new AppError('replyEmpty', 'completion has no text outside its reasoning');
-  }
-  return endsInsideFence(content) ? 'truncated' : stopReason;
 }
 
 /** One open conversation. Every AI request of the app goes through `sendMessage`. */
@@ -173,7 +161,7 @@ export class ConversationSession {
         controller.signal,
       );
       this.unsentRequest = null;
-      void this.streamReply(request, controller);
+      void this.receiveReply(request, controller);
       return true;
     } catch (error) {
       this.publishState(controller, {
@@ -184,62 +172,49 @@ export class ConversationSession {
     }
   }
 
-  private async streamReply(
-    { provider, conversation, sentRequest }: PreparedRequest,
-    controller: AbortController,
-  ): Promise<void> {
-    const { llm, providers, archive, platform } = this.dependencies;
-    const createdAt = platform.clock.getTime();
-    const buffer = new TokenBuffer(() =>
-      this.publishState(controller, { conversation: appendReply('streaming') }),
-    );
-
-    const appendReply = (status: AssistantMessageStatus): Conversation => ({
-      ...conversation,
+  private async receiveReply(request: PreparedRequest, controller: AbortController): Promise<void> {
+    const { clock, backgroundTask } = this.dependencies.platform;
+    const createdAt = clock.getTime();
+    const appendReply = (reply: Omit<AssistantMessage, 'role' | 'createdAt'>): Conversation => ({
+      ...request.conversation,
       updatedAt: createdAt,
-      messages: [
-        ...conversation.messages,
-        { role: 'assistant', content: removeReasoning(buffer.text), status, createdAt },
-      ],
+      messages: [...request.conversation.messages, { role: 'assistant', createdAt, ...reply }],
     });
-    const saveReply = (status: AssistantMessageStatus, error: unknown = null): void => {
-      const updatedConversation = appendReply(status);
-      this.publishState(controller, {
-        conversation: updatedConversation,
-        sentRequest,
-        error,
-        isBusy: status === 'streaming',
-      });
-      archive
-        .saveConversation(updatedConversation)
-        .catch(saveError => this.publishState(controller, { error: saveError }));
-    };
-    const handleToken = (token: string): void => {
-      buffer.appendToken(token);
-      if (buffer.text.length > MAX_REPLY_LENGTH) {
-        controller.abort();
-      }
-    };
 
-    saveReply('streaming');
-    try {
-      const stopReason = await llm.streamCompletion({
-        endpoint: await providers.resolveEndpoint(provider),
-        model: provider.model,
-        prompt: sentRequest.prompt,
-        signal: controller.signal,
-        onToken: handleToken,
+    this.saveState(controller, {
+      conversation: appendReply({ content: '', status: 'streaming' }),
+      sentRequest: request.sentRequest,
+    });
+    const endBackgroundTask = backgroundTask.beginTask('AI reply');
+    const { content, status, error } = await streamReply(
+      this.dependencies,
+      request,
+      controller,
+      text =>
+        this.publishState(controller, {
+          conversation: appendReply({ content: text, status: 'streaming' }),
+        }),
+    );
+    const redactedContent = prepareOutgoingText(content, Infinity).text;
+    this.saveState(controller, {
+      conversation: appendReply({ content, redactedContent, status }),
+      error,
+      isBusy: false,
+    });
+    endBackgroundTask();
+  }
+
+  private saveState(
+    controller: AbortController,
+    changes: Partial<SessionState> & { conversation: Conversation },
+  ): void {
+    this.publishState(controller, changes);
+    this.dependencies.archive.saveConversation(changes.conversation).catch(cause => {
+      const error = new AppError('conversationNotSaved', 'saving the conversation failed', {
+        cause,
       });
-      saveReply(verifyStopReason(stopReason, removeReasoning(buffer.text)));
-    } catch (error) {
-      if (controller.signal.aborted) {
-        saveReply(buffer.text.length > MAX_REPLY_LENGTH ? 'truncated' : 'cancelled');
-      } else {
-        saveReply('failed', error);
-      }
-    } finally {
-      buffer.dispose();
-    }
+      this.publishState(controller, { error });
+    });
   }
 
   /** Ignores a request that a reset or a newer request has replaced. */

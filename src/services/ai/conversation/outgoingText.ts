@@ -4,10 +4,10 @@ import { redactSecrets } from '../redaction';
 
 export const MAX_OUTGOING_LENGTH = 12_000;
 /**
- * Redaction reads this many characters beyond those that are sent, so that it sees the whole of a
- * secret at the edge of the omitted part. The longest one, an RSA-8192 key, has about 6,500.
+ * Redaction reads this many characters beyond those that are sent, half at each edge of the omitted
+ * part, so that it sees the whole of a secret there. Reading megabytes would block Hermes for seconds.
  */
-const REDACTION_MARGIN_LENGTH = 32_000;
+const REDACTION_MARGIN_LENGTH = 8000;
 const OMISSION_MARKER = '\n[… middle omitted …]\n';
 
 export interface OutgoingText {

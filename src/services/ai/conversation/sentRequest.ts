@@ -1,6 +1,6 @@
 import type { Conversation, ConversationMessage, Recipient } from '../../../types/ai';
 import type { LlmMessage, LlmPrompt } from '../llm/types';
-import { MAX_OUTGOING_LENGTH, prepareOutgoingText } from './outgoingText';
+import { MAX_OUTGOING_LENGTH, truncateMiddle } from './outgoingText';
 
 /** The budget for the exchanges between the first one and the new message: about 6,000 tokens. */
 const MAX_HISTORY_LENGTH = 2 * MAX_OUTGOING_LENGTH;
@@ -16,7 +16,10 @@ export interface SentRequest {
 }
 
 function formatMessage(message: ConversationMessage): string {
-  if (message.role === 'user' && message.attachment) {
+  if (message.role === 'assistant') {
+    return truncateMiddle(message.redactedContent ?? message.content, MAX_OUTGOING_LENGTH).trim();
+  }
+  if (message.attachment) {
     const attachment = message.attachment.replace(/<\/attachment>/gi, '[/attachment]');
     return `${message.content}\n\n<attachment>\n${attachment}\n</attachment>`;
   }
@@ -42,11 +45,7 @@ function selectMessages(messages: ConversationMessage[]): ConversationMessage[] 
 function convertMessages(messages: ConversationMessage[]): LlmMessage[] {
   const llmMessages: LlmMessage[] = [];
   for (const message of messages) {
-    // A user message was prepared when it was created.
-    const content =
-      message.role === 'user'
-        ? formatMessage(message)
-        : prepareOutgoingText(message.content).text.trim();
+    const content = formatMessage(message);
     const previousMessage = llmMessages.at(-1);
     if (previousMessage?.role === message.role) {
       previousMessage.content += `\n\n${content}`;

@@ -158,6 +158,14 @@ describe('requests', () => {
     expect(server.requests).toEqual([]);
   });
 
+  test('names a denied local network permission as the cause', async () => {
+    network.isLocalNetworkDenied = true;
+
+    expect(await requestCompletion({ baseUrl: 'http://gpu.local:11434/v1' })).toMatchObject({
+      outcome: 'localNetworkDenied',
+    });
+  });
+
   test('aborts the HTTP request when cancelled', async () => {
     const controller = new AbortController();
     server.queueStall('df');

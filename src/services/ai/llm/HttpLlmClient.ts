@@ -3,11 +3,12 @@ import type { NetworkMonitor } from '../../../types/device';
 import type { HttpRequest, HttpStreamClient } from '../../../types/http';
 import { AppError, hasErrorCode } from '../../../utils/errors/AppError';
 import { parseJson } from '../parseJson';
-import { buildEndpointUrl } from '../providers/baseUrl';
+import { buildEndpointUrl, parseBaseUrl } from '../providers/baseUrl';
 import { ANTHROPIC_PROTOCOL } from './anthropicProtocol';
 import { CompletionStreamParser } from './CompletionStreamParser';
 import { OPENAI_PROTOCOL } from './openAiProtocol';
 import { createResponseError, isSuccessStatus } from './providerErrors';
+import { readResponse, type ResponseReader, type TextResponse } from './readResponse';
 import type { CompletionRequest, LlmClient, LlmEndpoint, LlmProtocol, StopReason } from './types';
 
 /** A self-hosted server loads its model first, and a reasoning model may send nothing meanwhile. */
@@ -24,12 +25,6 @@ const modelPageSchema = z.object({
   last_id: z.string().nullish(),
 });
 
-interface ResponseReader {
-  getStallTimeoutMs(): number;
-  /** Receives each chunk of a successful response. Returns true to end the request early. */
-  consumeChunk?(chunk: string): boolean;
-}
-
 function getProtocol({ kind }: LlmEndpoint): LlmProtocol {
   return kind === 'anthropic' ? ANTHROPIC_PROTOCOL : OPENAI_PROTOCOL;
 }
@@ -37,7 +32,7 @@ function getProtocol({ kind }: LlmEndpoint): LlmProtocol {
 export class HttpLlmClient implements LlmClient {
   constructor(
     private readonly http: HttpStreamClient,
-    private readonly network: Pick<NetworkMonitor, 'getState'>,
+    private readonly network: NetworkMonitor,
   ) {}
 
   async streamCompletion({
@@ -61,7 +56,7 @@ export class HttpLlmClient implements LlmClient {
       signal,
     };
     try {
-      const { status, body } = await this.readResponse(request, {
+      const { status, body } = await this.sendRequest(request, {
         getStallTimeoutMs: () => (hasTokens ? STALL_TIMEOUT_MS : FIRST_TOKEN_TIMEOUT_MS),
         consumeChunk: chunk => {
           parser.feedChunk(chunk);
@@ -87,7 +82,7 @@ export class HttpLlmClient implements LlmClient {
     let cursorQuery = '';
     for (let pageIndex = 0; pageIndex < MAX_MODEL_PAGE_COUNT; pageIndex += 1) {
       const url = buildEndpointUrl(endpoint.baseUrl, '/models', cursorQuery);
-      const { status, body } = await this.readResponse(
+      const { status, body } = await this.sendRequest(
         { method: 'GET', url, headers, signal },
         { getStallTimeoutMs: () => STALL_TIMEOUT_MS },
       );
@@ -104,56 +99,30 @@ export class HttpLlmClient implements LlmClient {
     return [...modelIds].sort();
   }
 
-  private async readResponse(
-    request: HttpRequest,
-    reader: ResponseReader,
-  ): Promise<{ status: number; body: string }> {
-    if (request.signal?.aborted) {
-      throw new AppError('cancelled', 'signal was aborted before the request');
-    }
+  private async sendRequest(request: HttpRequest, reader: ResponseReader): Promise<TextResponse> {
     if (!this.network.getState().isConnected) {
       throw new AppError('noNetwork', 'device has no network connection');
     }
-    const response = { status: 0, body: '' };
-    const controller = new AbortController();
-    const abortRequest = (): void => controller.abort();
-    let stallTimer: ReturnType<typeof setTimeout> | undefined;
-    request.signal?.addEventListener('abort', abortRequest);
     try {
-      await new Promise<void>((resolve, reject) => {
-        function restartStallTimer(): void {
-          const timeoutMs = reader.getStallTimeoutMs();
-          clearTimeout(stallTimer);
-          stallTimer = setTimeout(
-            () =>
-              reject(new AppError('providerStalled', `provider sent no data for ${timeoutMs} ms`)),
-            timeoutMs,
-          );
-        }
-        function handleText(chunk: string): void {
-          response.body += chunk;
-          if (isSuccessStatus(response.status) && reader.consumeChunk?.(chunk)) {
-            resolve();
-          } else {
-            restartStallTimer();
-          }
-        }
-        function handleHeaders(status: number): void {
-          response.status = status;
-        }
-        restartStallTimer();
-        this.http
-          .sendRequest(
-            { ...request, signal: controller.signal },
-            { onHeaders: handleHeaders, onText: handleText },
-          )
-          .then(resolve, reject);
-      });
-      return response;
-    } finally {
-      clearTimeout(stallTimer);
-      request.signal?.removeEventListener('abort', abortRequest);
-      abortRequest();
+      return await readResponse(this.http, request, reader);
+    } catch (error) {
+      if (
+        hasErrorCode(error, 'httpRequestFailed') &&
+        (await this.isLocalNetworkDenied(request.url))
+      ) {
+        throw new AppError(
+          'localNetworkDenied',
+          'iOS denied access to the provider on the local network',
+        );
+      }
+      throw error;
     }
+  }
+
+  private async isLocalNetworkDenied(url: string): Promise<boolean> {
+    const address = parseBaseUrl(url);
+    return address?.isLocal
+      ? this.network.checkLocalNetworkDenied(address.hostname, address.port)
+      : false;
   }
 }

@@ -12,18 +12,21 @@ const MAX_PORT = 65535;
 export interface BaseUrl {
   /** The scheme, host and port, in lowercase and without a default port. */
   origin: string;
+  /** Without the brackets of an IPv6 address. */
+  hostname: string;
+  port: number;
   path: string;
   query: string;
+  isLocal: boolean;
   /** App Transport Security permits plain HTTP only on the local network. */
   isBlockedByIos: boolean;
 }
 
-function isLocalHost(host: string): boolean {
-  const address = host.replace(/^\[|\]$|\.$/g, '');
-  if (ipaddr.isValid(address)) {
-    return PRIVATE_IP_RANGES.includes(ipaddr.process(address).range());
+function isLocalHost(hostname: string): boolean {
+  if (ipaddr.isValid(hostname)) {
+    return PRIVATE_IP_RANGES.includes(ipaddr.process(hostname).range());
   }
-  return !address.includes('.') || address.endsWith('.local');
+  return !hostname.includes('.') || hostname.endsWith('.local');
 }
 
 /** Returns null if `text` is not an HTTP URL. Without a scheme, only a local host gets plain HTTP. */
@@ -34,7 +37,8 @@ export function parseBaseUrl(text: string): BaseUrl | null {
   }
   const [, typedScheme, typedHost, typedPort, path = '', query = ''] = match;
   const host = typedHost.toLowerCase();
-  const isLocal = isLocalHost(host);
+  const hostname = host.replace(/^\[|\]$|\.$/g, '');
+  const isLocal = isLocalHost(hostname);
   const scheme = typedScheme?.toLowerCase() ?? (isLocal ? 'http' : 'https');
   const defaultPort = scheme === 'https' ? 443 : 80;
   const port = Number(typedPort ?? defaultPort);
@@ -49,6 +53,9 @@ export function parseBaseUrl(text: string): BaseUrl | null {
       .replace(ENDPOINT_SUFFIX, '')
       .replace(/\/V1$/, '/v1'),
     query,
+    hostname,
+    port,
+    isLocal,
     isBlockedByIos: scheme === 'http' && !isLocal,
   };
 }

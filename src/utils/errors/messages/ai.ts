@@ -29,6 +29,10 @@ export const AI_ERROR_MESSAGES = {
     title: 'The answer was interrupted',
     message: 'The connection to the provider ended early.',
   },
+  conversationNotSaved: {
+    title: 'This conversation wasn’t saved',
+    message: 'Check that the device has free storage.',
+  },
   replyEmpty: {
     title: 'The model sent no answer',
     message: 'Try again, or choose another model.',
