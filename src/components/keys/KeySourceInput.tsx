@@ -37,6 +37,21 @@ export function KeySourceInput({ form }: { form: AddKeyForm }): ReactNode {
         </Section>
       );
     case 'paste':
+      // Collapses so that the passphrase field fits above a phone's keyboard.
+      if (form.passphrase !== null) {
+        return (
+          <Section>
+            <ListRow
+              icon={FileKey}
+              tone="info"
+              title="Pasted key"
+              subtitle="Show or replace it"
+              isDisabled={isSubmitting}
+              onPress={() => updateForm({ passphrase: null })}
+            />
+          </Section>
+        );
+      }
       return (
         <Section isForm>
           <TextField
@@ -48,7 +63,7 @@ export function KeySourceInput({ form }: { form: AddKeyForm }): ReactNode {
             maxLength={MAX_FIELD_LENGTH}
             readOnly={isSubmitting}
             value={pastedText}
-            onChangeText={text => updateForm({ pastedText: text, passphrase: null })}
+            onChangeText={text => updateForm({ pastedText: text })}
           />
           {pastedText === '' ? (
             <Button
@@ -63,7 +78,7 @@ export function KeySourceInput({ form }: { form: AddKeyForm }): ReactNode {
               icon={Eraser}
               isCompact
               isDisabled={isSubmitting}
-              onPress={() => updateForm({ pastedText: '', passphrase: null })}
+              onPress={() => updateForm({ pastedText: '' })}
             />
           )}
         </Section>

@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useServices } from '../../hooks/useServices';
 import { validateKeyLabel } from '../../services/keys/keyLabel';
@@ -86,7 +87,7 @@ export function useAddKeyForm(
 
   const [pasteFromClipboard] = useAsyncAction(async () => {
     const text = (await platform.clipboard.getText()).slice(0, MAX_FIELD_LENGTH);
-    updateForm({ pastedText: text, passphrase: null });
+    updateForm({ pastedText: text });
     await inspectKeyText(text);
   }, handleError);
 
@@ -114,6 +115,7 @@ export function useAddKeyForm(
   }
 
   const [submitForm, isSubmitting] = useAsyncAction(async () => {
+    Keyboard.dismiss();
     const labelErrorMessage = label.trim() ? validateKeyLabel(label, sshKeys.listRecords()) : null;
     updateForm({ labelErrorMessage });
     if (labelErrorMessage === null) {
