@@ -36,6 +36,7 @@ export interface SftpClient {
   getLinkAttributes(path: string): Promise<SftpAttributes>;
   readLink(path: string): Promise<string>;
   setMode(path: string, mode: number): Promise<void>;
+  setOwner(path: string, uid: number, gid: number): Promise<void>;
   openDirectory(path: string): Promise<SftpHandle>;
   /** Resolves the next entries, without `.` and `..`, or null at the end. */
   readDirectory(handle: SftpHandle): Promise<SftpEntry[] | null>;

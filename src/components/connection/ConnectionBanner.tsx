@@ -3,6 +3,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useConnectionState } from '../../hooks/useConnectionState';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useLayout } from '../../hooks/useLayout';
 import { useNetworkState } from '../../hooks/useNetworkState';
 import type { ConnectionState } from '../../services/ssh/connectionState';
 import { hasErrorCode } from '../../utils/errors/AppError';
@@ -14,7 +15,11 @@ import { useConnectionActions } from './useConnectionActions';
 /** Below one second, so that the countdown never skips a number. */
 const COUNTDOWN_REFRESH_MS = 250;
 
-function describeProgress({ status, retry, error }: ConnectionState, currentTime: number): string {
+function describeProgress(
+  { status, retry, error }: ConnectionState,
+  currentTime: number,
+  isCompact: boolean,
+): string {
   if (retry) {
     const remainingSec = Math.ceil((retry.nextAttemptAt - currentTime) / 1000);
     const progress = remainingSec > 0 ? `Retrying in ${remainingSec} s` : 'Reconnecting';
@@ -27,7 +32,7 @@ function describeProgress({ status, retry, error }: ConnectionState, currentTime
     return 'Log in again to continue.';
   }
   const { title, message } = describeError(error);
-  return `${title}. ${message}`;
+  return isCompact ? title : `${title}. ${message}`;
 }
 
 function DisconnectedNotice({
@@ -38,7 +43,8 @@ function DisconnectedNotice({
   state: ConnectionState;
 }): ReactNode {
   const { reconnect, openSettings } = useConnectionActions(serverId);
-  const message = describeProgress(state, useCurrentTime(COUNTDOWN_REFRESH_MS));
+  const { isCompact } = useLayout();
+  const message = describeProgress(state, useCurrentTime(COUNTDOWN_REFRESH_MS), isCompact);
   const isManualAttempt = state.status === 'reconnecting' && !state.retry;
   return (
     <Notice isBanner tone="error" icon={Unplug} title="Disconnected" message={message}>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 import { useStore } from 'zustand';
 import { useDialogs } from '../../hooks/useDialogs';
+import { useDisconnectServer } from '../../hooks/useDisconnectServer';
 import { useOpenServer } from '../../hooks/useOpenServer';
 import { useRecord } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
@@ -11,7 +12,6 @@ import { useUiStores } from '../../hooks/useUiStores';
 import { createThemedStyles, radius, spacing, TOUCH_TARGET } from '../../theme';
 import { AppText, Fill, StatusDot, Touchable } from '../ui';
 import { abbreviateServerName, STATUS_APPEARANCES, summarizeConnection } from './connectionLabels';
-import { useConnectionActions } from './useConnectionActions';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'disconnect', label: 'Disconnect' }];
 
@@ -28,7 +28,7 @@ export function OpenConnectionItem({ serverId, isActive, isCompact }: Props): Re
   const { shell } = useUiStores();
   const dialogs = useDialogs();
   const openServer = useOpenServer();
-  const { disconnect } = useConnectionActions(serverId);
+  const disconnectServer = useDisconnectServer(serverId);
   const server = useRecord(servers, serverId);
   const state = useConnectionState(serverId);
   const terminalCount = useStore(
@@ -49,7 +49,7 @@ export function OpenConnectionItem({ serverId, isActive, isCompact }: Props): Re
 
   function showMenu({ nativeEvent: anchor }: GestureResponderEvent): void {
     const items = [
-      { label: 'Disconnect', icon: Unplug, isDestructive: true, onSelect: disconnect },
+      { label: 'Disconnect', icon: Unplug, isDestructive: true, onSelect: disconnectServer },
     ];
     dialogs.showMenu({ title: name, items, anchor });
   }
@@ -59,7 +59,7 @@ export function OpenConnectionItem({ serverId, isActive, isCompact }: Props): Re
       aria-label={`Connection to ${name}, ${summary}`}
       aria-selected={isActive}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={disconnect}
+      onAccessibilityAction={() => disconnectServer()}
       onPress={showServer}
       onLongPress={showMenu}
       style={

@@ -4,6 +4,7 @@ import ShieldUser from 'lucide-react-native/icons/shield-user';
 import { useRef, useState, type ReactNode } from 'react';
 import { View, type TextInput } from 'react-native';
 import { AlertCard, AppText, Button, Row, TextField } from '../../components/ui';
+import { useIsVisible } from '../../hooks/useIsVisible';
 import { useLayout } from '../../hooks/useLayout';
 import type { CredentialRequest, PromptControls } from '../../services/ssh/PromptQueue';
 import { createThemedStyles, radius, spacing } from '../../theme';
@@ -20,14 +21,12 @@ export function CredentialPrompt({
 }): ReactNode {
   const styles = useStyles();
   const { isCompact } = useLayout();
+  const isVisible = useIsVisible();
   const { title, serverText, fields, submitLabel } = buildCredentialForm(prompt);
   const [answers, setAnswers] = useState(() => fields.map(() => ''));
   const inputsRef = useRef<(TextInput | null)[]>([]);
   const isSudo = prompt.kind === 'sudoPassword';
-  // An empty password would count as a failed login. Other prompts can ask only for Enter.
-  const isComplete = fields.every(
-    (field, index) => field.contentType !== 'password' || answers[index] !== '',
-  );
+  const isComplete = fields.every((field, index) => !field.isRequired || answers[index] !== '');
 
   function setAnswer(fieldIndex: number, text: string): void {
     setAnswers(current => current.map((answer, index) => (index === fieldIndex ? text : answer)));
@@ -82,7 +81,9 @@ export function CredentialPrompt({
           value={answers[index]}
           hint={isSudo ? SUDO_HINT : undefined}
           errorMessage={isSudo && prompt.wasRejected && !isComplete ? SUDO_REJECTION : null}
-          autoFocus={index === 0}
+          // Behind the lock screen, the field must not receive what is typed there.
+          editable={isVisible}
+          autoFocus={isVisible && index === 0}
           secureTextEntry={field.isSecret}
           textContentType={field.contentType}
           returnKeyType={index < fields.length - 1 ? 'next' : 'go'}

@@ -5,6 +5,8 @@ import type { AuthenticationChallenge } from '../../types/ssh';
 export interface CredentialField {
   label: string;
   isSecret: boolean;
+  /** An empty password or code counts as a failed login. Other prompts can ask only for Enter. */
+  isRequired: boolean;
   /** What iOS offers to fill in. */
   contentType: 'password' | 'oneTimeCode' | 'none';
 }
@@ -17,10 +19,12 @@ export interface CredentialForm {
   submitLabel: string;
 }
 
+const OPTIONAL_PROMPT_PATTERN = /optional|blank|empty|press|push/i;
+
 const PASSWORD_FORM: CredentialForm = {
   title: 'Enter password',
   serverText: '',
-  fields: [{ label: 'Password', isSecret: true, contentType: 'password' }],
+  fields: [{ label: 'Password', isSecret: true, isRequired: true, contentType: 'password' }],
   submitLabel: 'Log in',
 };
 
@@ -45,7 +49,9 @@ function buildChallengeForm({
     const lines = prompt.text.trim().split(/\r?\n/);
     const label = lines.pop()?.replace(/:$/, '').trim() || 'Answer';
     textLines.push(...lines);
-    fields.push({ label, isSecret: !prompt.isEchoed, contentType: getContentType(prompt) });
+    const contentType = getContentType(prompt);
+    const isRequired = contentType !== 'none' && !OPTIONAL_PROMPT_PATTERN.test(prompt.text);
+    fields.push({ label, isSecret: !prompt.isEchoed, isRequired, contentType });
   }
   const serverText = textLines.join('\n').trim();
   return prompts.every(isPasswordPrompt)

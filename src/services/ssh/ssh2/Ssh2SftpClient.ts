@@ -55,6 +55,10 @@ export class Ssh2SftpClient implements SftpClient {
     return this.sendRequest(callback => this.sftp.chmod(path, mode, callback));
   }
 
+  setOwner(path: string, uid: number, gid: number): Promise<void> {
+    return this.sendRequest(callback => this.sftp.chown(path, uid, gid, callback));
+  }
+
   openDirectory(path: string): Promise<SftpHandle> {
     return this.openHandle(callback => this.sftp.opendir(path, callback));
   }
