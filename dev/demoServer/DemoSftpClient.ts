@@ -87,6 +87,14 @@ export class DemoSftpClient implements SftpClient {
     return this.runRequest(() => this.files.setMode(this.getAbsolutePath(path), mode));
   }
 
+  /** The demo account is not root, so it can only confirm the current owner and group. */
+  async setOwner(path: string, uid: number, gid: number): Promise<void> {
+    const attributes = await this.getAttributes(path);
+    if (attributes.uid !== uid || attributes.gid !== gid) {
+      throw new AppError('permissionDenied', `cannot change the owner of ${path} to ${uid}:${gid}`);
+    }
+  }
+
   openDirectory(path: string): Promise<SftpHandle> {
     return this.runRequest(() => {
       const entries = this.files.listDirectory(this.getAbsolutePath(path));

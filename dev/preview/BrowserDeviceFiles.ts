@@ -1,3 +1,4 @@
+import { isWithinDirectory } from '../../src/services/files/remotePath';
 import type { DeviceFiles, PickedFile } from '../../src/types/deviceFiles';
 import { AppError } from '../../src/utils/errors/AppError';
 import { downloadFile } from './downloadFile';
@@ -33,6 +34,10 @@ export class BrowserDeviceFiles implements DeviceFiles {
     downloadFile(path.slice(path.lastIndexOf('/') + 1), this.getFile(path));
   }
 
+  getFileUri(path: string): string {
+    return URL.createObjectURL(this.getFile(path));
+  }
+
   async getInfo(path: string): Promise<{ size: number; isDirectory: boolean } | null> {
     const file = this.files.get(path);
     const isDirectory = this.directories.has(path);
@@ -60,20 +65,35 @@ export class BrowserDeviceFiles implements DeviceFiles {
     if (await this.getInfo(destinationPath)) {
       throw new AppError('deviceFileFailed', `destinationPath ${destinationPath} exists`);
     }
-    this.files.set(destinationPath, this.getFile(sourcePath));
-    this.files.delete(sourcePath);
-    if (destinationPath.startsWith(`${this.downloadDirectory}/`)) {
-      await this.shareFile(destinationPath);
+    for (const oldPath of this.listTreePaths(sourcePath)) {
+      const newPath = destinationPath + oldPath.slice(sourcePath.length);
+      if (this.directories.delete(oldPath)) {
+        this.directories.add(newPath);
+      } else {
+        await this.moveFile(oldPath, newPath);
+      }
     }
   }
 
   async removePath(path: string): Promise<void> {
-    for (const candidate of [...this.files.keys(), ...this.directories]) {
-      if (candidate === path || candidate.startsWith(`${path}/`)) {
-        this.files.delete(candidate);
-        this.directories.delete(candidate);
-      }
+    for (const treePath of this.listTreePaths(path)) {
+      this.files.delete(treePath);
+      this.directories.delete(treePath);
     }
+  }
+
+  private async moveFile(sourcePath: string, destinationPath: string): Promise<void> {
+    this.files.set(destinationPath, this.getFile(sourcePath));
+    this.files.delete(sourcePath);
+    if (isWithinDirectory(destinationPath, this.downloadDirectory)) {
+      await this.shareFile(destinationPath);
+    }
+  }
+
+  private listTreePaths(rootPath: string): string[] {
+    return [...this.files.keys(), ...this.directories].filter(path =>
+      isWithinDirectory(path, rootPath),
+    );
   }
 
   private getFile(path: string): Blob {

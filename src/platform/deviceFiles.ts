@@ -21,6 +21,10 @@ const FILE_SCHEME = 'file://';
 /** Every regular file, with or without an extension. The default type also admits packages. */
 const FLAT_FILE_TYPE = 'public.data';
 
+function getFileUri(path: string): string {
+  return FILE_SCHEME + path.split('/').map(encodeURIComponent).join('/');
+}
+
 /** Returns `operation` with each of its failures converted to `deviceFileFailed`. */
 function convertFailures<Arguments extends unknown[], Result>(
   operation: (...parameters: Arguments) => Promise<Result>,
@@ -66,13 +70,14 @@ export function createDeviceFiles(crypto: Pick<WebCrypto, 'randomUUID'>): Device
   return {
     downloadDirectory: DocumentDirectoryPath,
     temporaryDirectory,
+    getFileUri,
 
     pickFiles: convertFailures(async ({ allowsMultiple }) =>
       Promise.all((await showPicker(allowsMultiple)).map(movePickedFile)),
     ),
 
     shareFile: convertFailures(async path => {
-      await Share.share({ url: FILE_SCHEME + path.split('/').map(encodeURIComponent).join('/') });
+      await Share.share({ url: getFileUri(path) });
     }),
 
     getInfo: convertFailures(async path => {

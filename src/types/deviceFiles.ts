@@ -15,6 +15,8 @@ export interface DeviceFiles {
   pickFiles(options: { allowsMultiple: boolean }): Promise<PickedFile[]>;
   /** Opens the share sheet, and resolves when it closes. */
   shareFile(path: string): Promise<void>;
+  /** Returns a URI that an Image can load. */
+  getFileUri(path: string): string;
   /** Resolves null if nothing exists at `path`. */
   getInfo(path: string): Promise<{ size: number; isDirectory: boolean } | null>;
   /** Resolves at most `length` bytes. */

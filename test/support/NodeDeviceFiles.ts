@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import fs from 'node:fs/promises';
 import path from 'node:path';
+import { pathToFileURL } from 'node:url';
 import type { DeviceFiles, PickedFile } from '../../src/types/deviceFiles';
 import { createTemporaryDirectory } from './temporaryDirectory';
 
@@ -26,6 +27,10 @@ export class NodeDeviceFiles implements DeviceFiles {
 
   async shareFile(filePath: string) {
     this.sharedFiles.push({ name: path.basename(filePath), bytes: await fs.readFile(filePath) });
+  }
+
+  getFileUri(filePath: string) {
+    return pathToFileURL(filePath).href;
   }
 
   async getInfo(filePath: string) {
