@@ -16,9 +16,7 @@ export async function importPastedKey(app: PreviewApp, text: string) {
 
 export async function pickKeyFile(app: PreviewApp, name: string, text: string) {
   await app.tapTab('From file');
-  const fileChooser = app.page.waitForEvent('filechooser');
-  await app.tapButton(/^Choose a key file/);
-  await (await fileChooser).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(text) });
+  await app.pickFiles(() => app.tapButton(/^Choose a key file/), { [name]: text });
 }
 
 /** A compact window shows either the list or one key. */
