@@ -1,10 +1,11 @@
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import Tag from 'lucide-react-native/icons/tag';
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { Chip, IconButton, Row, SearchField, SegmentedControl } from '../../../components/ui';
+import { StyleSheet, View } from 'react-native';
+import { IconButton, Row, SearchField, SegmentedControl } from '../../../components/ui';
 import { useLayout } from '../../../hooks/useLayout';
 import { spacing } from '../../../theme';
+import { TagChips } from '../TagChips';
 import type { ServerFilters } from './useServerFilters';
 
 function StatusControl({ filters }: { filters: ServerFilters }): ReactNode {
@@ -41,15 +42,6 @@ export function FilterBar({ filters }: { filters: ServerFilters }): ReactNode {
     }
   }
 
-  function toggleTag(tag: string): void {
-    const { selectedTags } = filters;
-    filters.setSelectedTags(
-      selectedTags.includes(tag)
-        ? selectedTags.filter(other => other !== tag)
-        : [...selectedTags, tag],
-    );
-  }
-
   const filterButton = (
     <IconButton
       icon={isCompact ? ListFilter : Tag}
@@ -72,22 +64,11 @@ export function FilterBar({ filters }: { filters: ServerFilters }): ReactNode {
       </Row>
       {showsFilters && isCompact && <StatusControl filters={filters} />}
       {showsFilters && hasTags && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          style={styles.tagScroller}
-          contentContainerStyle={styles.tags}
-        >
-          {filters.allTags.map(tag => (
-            <Chip
-              key={tag}
-              label={tag}
-              isSelected={filters.selectedTags.includes(tag)}
-              onPress={() => toggleTag(tag)}
-            />
-          ))}
-        </ScrollView>
+        <TagChips
+          tags={filters.allTags}
+          selectedTags={filters.selectedTags}
+          onChange={filters.setSelectedTags}
+        />
       )}
     </View>
   );
@@ -97,7 +78,4 @@ const styles = StyleSheet.create({
   bar: { gap: spacing.md },
   search: { flex: 1 },
   statusControl: { minWidth: 288 },
-  // A chip's touch target is taller than the chip.
-  tagScroller: { marginVertical: -6 },
-  tags: { gap: spacing.sm },
 });

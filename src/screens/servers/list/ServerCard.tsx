@@ -9,6 +9,7 @@ import { useDialogs } from '../../../hooks/useDialogs';
 import { useLayout } from '../../../hooks/useLayout';
 import { useOpenServer } from '../../../hooks/useOpenServer';
 import { useServices } from '../../../hooks/useServices';
+import { matchesStatusFilter } from '../../../services/servers/serverList';
 import { spacing } from '../../../theme';
 import { formatAccessibilityLabel } from './cardContent';
 import { CompactCardBody } from './CompactCardBody';
@@ -35,8 +36,8 @@ function ServerCardView({ server, status, isSwiped, onSwipe }: Props): ReactNode
   useReachabilityWatch(useMemo(() => [server], [server]));
 
   const menuItems = Object.values(actions);
-  const hasWakeButton =
-    isCompact && !actions.wake.isDisabled && (status === 'offline' || status === 'waking');
+  const isOffline = matchesStatusFilter(status, 'offline');
+  const hasWakeButton = isCompact && isOffline && !isSwiped && !actions.wake.isDisabled;
 
   function showMenu(event: GestureResponderEvent): void {
     haptics.playFeedback('selection');

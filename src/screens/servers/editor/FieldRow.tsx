@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { FieldError, Row } from '../../../components/ui';
+import type { ServerForm } from '../../../services/servers/serverForm';
+import { spacing } from '../../../theme';
+import type { EditorForm } from './useServerEditor';
+
+interface Props {
+  form: EditorForm;
+  /** The fields whose errors are shown below the row, where a sentence has room. */
+  names: (keyof ServerForm)[];
+  children: ReactNode;
+}
+
+/** Fields side by side. They wrap when their `flexBasis` values do not fit. */
+export function FieldRow({ form, names, children }: Props): ReactNode {
+  const { errors } = useFormState({ control: form.control, name: names });
+  const errorMessages = names.flatMap(name => errors[name]?.message ?? []);
+  return (
+    <View style={styles.container}>
+      <Row style={styles.fields}>{children}</Row>
+      {errorMessages.map(message => (
+        <FieldError key={message} message={message} />
+      ))}
+    </View>
+  );
+}
+
+export const fieldWidths = StyleSheet.create({
+  wide: { flex: 1 },
+  narrow: { width: 124 },
+  half: { flexGrow: 1, flexBasis: 150 },
+  macAddress: { flexGrow: 1, flexBasis: 162 },
+  ipAddress: { flexGrow: 1, flexBasis: 146 },
+});
+
+const styles = StyleSheet.create({
+  container: { gap: 6 },
+  fields: { flexWrap: 'wrap', alignItems: 'flex-start', rowGap: spacing.md },
+});

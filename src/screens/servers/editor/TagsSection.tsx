@@ -1,0 +1,35 @@
+import { useMemo, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { FormTextField, Section } from '../../../components/ui';
+import { useRecords } from '../../../hooks/useRecords';
+import { useServices } from '../../../hooks/useServices';
+import { splitTags } from '../../../services/servers/fieldSchemas';
+import { listTags } from '../../../services/servers/serverList';
+import { TagChips } from '../TagChips';
+import type { EditorForm } from './useServerEditor';
+
+export function TagsSection({ form }: { form: EditorForm }): ReactNode {
+  const { control } = form;
+  const servers = useRecords(useServices().servers);
+  const knownTags = useMemo(() => listTags(servers), [servers]);
+  const selectedTags = splitTags(useWatch({ control, name: 'tags' }));
+  return (
+    <Section isForm>
+      <FormTextField
+        control={control}
+        name="tags"
+        label="Tags"
+        placeholder="Separate tags with commas"
+      />
+      {knownTags.length > 0 && (
+        <TagChips
+          tags={knownTags}
+          selectedTags={selectedTags}
+          onChange={tags =>
+            form.setValue('tags', tags.join(', '), { shouldDirty: true, shouldValidate: true })
+          }
+        />
+      )}
+    </Section>
+  );
+}

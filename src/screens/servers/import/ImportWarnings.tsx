@@ -1,0 +1,53 @@
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText, Button, Icon, Row, Section } from '../../../components/ui';
+import type { ImportPreview } from '../../../services/servers/importPreview';
+
+/** More would push the hosts off the screen. */
+const INITIAL_WARNING_COUNT = 4;
+
+export function ImportWarnings({
+  preview: { warnings, ignoredKeywords },
+}: {
+  preview: ImportPreview;
+}): ReactNode {
+  const [showsAll, setShowsAll] = useState(false);
+  if (warnings.length === 0 && ignoredKeywords.length === 0) {
+    return null;
+  }
+  const shownWarnings = showsAll ? warnings : warnings.slice(0, INITIAL_WARNING_COUNT);
+  return (
+    <Section title="Not imported" isForm>
+      {shownWarnings.map(warning => (
+        <Row key={warning} style={styles.row}>
+          <Icon icon={TriangleAlert} size={17} color="statusWarning" />
+          <AppText variant="detail" color="foregroundSecondary" style={styles.text}>
+            {warning}
+          </AppText>
+        </Row>
+      ))}
+      {shownWarnings.length < warnings.length && (
+        <Button
+          label={`Show ${warnings.length - shownWarnings.length} more`}
+          variant="accent"
+          onPress={() => setShowsAll(true)}
+        />
+      )}
+      {ignoredKeywords.length > 0 && (
+        <Row style={styles.row}>
+          <Icon icon={Info} size={17} color="foregroundTertiary" />
+          <AppText variant="detail" color="foregroundSecondary" style={styles.text}>
+            Rackside has no setting for {ignoredKeywords.join(', ')}.
+          </AppText>
+        </Row>
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'flex-start' },
+  text: { flex: 1 },
+});
