@@ -3,6 +3,7 @@ import path from 'node:path';
 import { expect, test } from '../e2e/support/fixtures';
 import type { PreviewApp } from '../e2e/support/PreviewApp';
 import {
+  clickTerminalLine,
   getTerminalLinePoint,
   openNewTerminal,
   openSshdTerminal,
@@ -62,7 +63,7 @@ test('colours, box drawing and full-screen programs', async ({ app }) => {
   await captureScreen(app, 'terminal-vim');
   await typeInTerminal(app, ':q\n');
   await waitForShellPrompt(app);
-  await typeInTerminal(app, 'htop -t -p $$,$PPID\n');
+  await typeInTerminal(app, 'htop -p $$,$PPID\n');
   await waitForTerminalText(app, 'Help');
   await captureScreen(app, 'terminal-htop');
 });
@@ -71,8 +72,7 @@ test('questions, ended, empty and disconnected', async ({ app }) => {
   const proxy = await startTcpProxy({ targetPort: sshd.port });
   await openSshdTerminal(app, sshd, { port: proxy.port });
   await typeInTerminal(app, 'echo https://example.com/runbooks; cat\n');
-  const { x, y } = await getTerminalLinePoint(app, /^https:/);
-  await app.page.touchscreen.tap(x, y);
+  await clickTerminalLine(app, /^https:/);
   await captureScreen(app, 'terminal-link');
   await app.tapButton('Cancel');
   await app.page.evaluate(() => window.rackside.clipboard.setText('cd /srv/orders\ngit pull\n'));

@@ -54,16 +54,10 @@ function useIsScreenReaderEnabled(): boolean {
   return isEnabled;
 }
 
-/** Follows the output only while a screen reader is on, since each refresh is a React render. */
 function useVisibleLines(model: TerminalModel): VisibleLine[] {
-  const isScreenReaderEnabled = useIsScreenReaderEnabled();
-  const isVisible = useIsVisible();
   const [lines, setLines] = useState<VisibleLine[]>([]);
 
   useEffect(() => {
-    if (!isScreenReaderEnabled || !isVisible) {
-      return undefined;
-    }
     let timer: ReturnType<typeof setTimeout> | undefined;
     function refreshLines(): void {
       timer = undefined;
@@ -81,13 +75,17 @@ function useVisibleLines(model: TerminalModel): VisibleLine[] {
       clearTimeout(timer);
       subscriptions.forEach(unsubscribe => unsubscribe());
     };
-  }, [isScreenReaderEnabled, isVisible, model]);
+  }, [model]);
 
   return lines;
 }
 
-/** Lays invisible text over the canvas, so that VoiceOver can read the terminal line by line. */
-export function ScreenReaderText({ model, grid }: { model: TerminalModel; grid: Grid }): ReactNode {
+interface Props {
+  model: TerminalModel;
+  grid: Grid;
+}
+
+function VisibleLines({ model, grid }: Props): ReactNode {
   const lines = useVisibleLines(model);
 
   function performAction(
@@ -122,6 +120,16 @@ export function ScreenReaderText({ model, grid }: { model: TerminalModel; grid: 
       ))}
     </View>
   );
+}
+
+/**
+ * Lays invisible text over the canvas, so that VoiceOver can read the terminal line by line. Each
+ * refresh is a React render, so it exists only while a screen reader is on.
+ */
+export function ScreenReaderText(props: Props): ReactNode {
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
+  const isVisible = useIsVisible();
+  return isScreenReaderEnabled && isVisible ? <VisibleLines {...props} /> : null;
 }
 
 const styles = StyleSheet.create({

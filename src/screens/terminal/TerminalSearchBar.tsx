@@ -4,7 +4,10 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText, Button, IconButton, Row, SearchField } from '../../components/ui';
-import type { TerminalSearch } from '../../services/terminal/display/TerminalSearch';
+import {
+  MAX_MATCH_COUNT,
+  type TerminalSearch,
+} from '../../services/terminal/display/TerminalSearch';
 import { createThemedStyles, spacing } from '../../theme';
 
 const MAX_QUERY_LENGTH = 200;
@@ -13,9 +16,8 @@ function formatMatchPosition(matchIndex: number, matchCount: number | null): str
   if (matchCount === null) {
     return '';
   }
-  return matchCount === 0
-    ? 'No matches'
-    : `${(matchIndex + 1).toLocaleString('en')} of ${matchCount.toLocaleString('en')}`;
+  const total = matchCount.toLocaleString('en') + (matchCount === MAX_MATCH_COUNT ? '+' : '');
+  return matchCount === 0 ? 'No matches' : `${(matchIndex + 1).toLocaleString('en')} of ${total}`;
 }
 
 export function TerminalSearchBar({

@@ -1,19 +1,16 @@
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
-import ExternalLink from 'lucide-react-native/icons/external-link';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 import { IconButton } from '../../components/ui';
-import { useCopyText } from '../../hooks/useCopyText';
-import { useDialogs } from '../../hooks/useDialogs';
+import { useOfferLink } from '../../components/useOfferLink';
 import { useServices } from '../../hooks/useServices';
 import type { TerminalModel } from '../../services/terminal/createTerminalModel';
 import type { Grid, Point } from '../../services/terminal/display/grid';
 import type { TerminalSession } from '../../services/terminal/TerminalSession';
 import { spacing } from '../../theme';
 import type { TerminalAppearance } from '../../types/terminalTheme';
-import { QuotedText } from './QuotedText';
 import { TerminalCanvas } from './rendering/TerminalCanvas';
 import { ScreenReaderText } from './ScreenReaderText';
 import { SelectionMenu } from './SelectionMenu';
@@ -51,9 +48,9 @@ interface Props {
 export function TerminalSurface({ session, grid, appearance, focus, onExplain }: Props): ReactNode {
   const { model } = session;
   const { isFocused, setFocusRequested } = focus;
-  const { haptics, system } = useServices().platform;
-  const dialogs = useDialogs();
-  const copyText = useCopyText();
+  const { haptics } = useServices().platform;
+  const offerLink = useOfferLink('The server printed this address. Check it before you use it.');
+  const isRunning = useStore(session.store, state => state.status === 'running');
   const hasSelection = useStore(model.viewport.store, state => state.hasSelection);
   const [isSelecting, setIsSelecting] = useState(false);
   const [blankPressPoint, setBlankPressPoint] = useState<Point | null>(null);
@@ -64,22 +61,7 @@ export function TerminalSurface({ session, grid, appearance, focus, onExplain }:
         setBlankPressPoint(null);
         setFocusRequested(true);
       },
-      onUrlTap: async url => {
-        const choice = await dialogs.chooseOption({
-          icon: ExternalLink,
-          title: 'Open this link?',
-          details: <QuotedText text={url} />,
-          options: [
-            { value: 'open', label: 'Open link' },
-            { value: 'copy', label: 'Copy link' },
-          ],
-        });
-        if (choice === 'open') {
-          await system.openUrl(url).catch(dialogs.showError);
-        } else if (choice === 'copy') {
-          copyText(url);
-        }
-      },
+      onUrlTap: offerLink,
       onSelectionStart: () => {
         haptics.playFeedback('selection');
         setIsSelecting(true);
@@ -89,7 +71,7 @@ export function TerminalSurface({ session, grid, appearance, focus, onExplain }:
         setBlankPressPoint(model.viewport.getSelection() ? null : { x, y });
       },
     }),
-    [copyText, dialogs, haptics, model, setFocusRequested, system],
+    [haptics, model, offerLink, setFocusRequested],
   );
   const gesture = useTerminalGestures(model, grid, touchListener);
 
@@ -103,7 +85,7 @@ export function TerminalSurface({ session, grid, appearance, focus, onExplain }:
             source={model}
             grid={grid}
             appearance={appearance}
-            isFocused={isFocused}
+            isFocused={isFocused && isRunning}
           />
           <ScreenReaderText model={model} grid={grid} />
         </View>

@@ -1,5 +1,6 @@
 import { useLayoutEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
+import { useIsVisible } from '../../hooks/useIsVisible';
 import { useLayout } from '../../hooks/useLayout';
 import { useServices } from '../../hooks/useServices';
 import { useTerminalAppearance } from '../../hooks/useTerminalAppearance';
@@ -40,6 +41,7 @@ export function TerminalView({
   const { theme, fontSize, lineHeight } = appearance;
   const pixelRatio = useWindowDimensions().scale;
   const horizontalPadding = useLayout().isCompact ? spacing.md : spacing.xl;
+  const isVisible = useIsVisible();
   const frameRef = useRef<View>(null);
   const keyboardInsets = useFloatingKeyboardInsets(frameRef, focus.isFocused);
   const [size, setSize] = useState<{ width: number; height: number } | null>(null);
@@ -52,13 +54,14 @@ export function TerminalView({
   useBellFeedback(session.model.emulator);
   useLayoutEffect(() => terminals.setTheme(theme), [terminals, theme]);
   useLayoutEffect(() => {
-    if (grid) {
+    // A hidden terminal keeps its size, whatever the keyboard of another tab does to the layout.
+    if (grid && isVisible) {
       terminals.resize({ columnCount: grid.columnCount, rowCount: grid.rowCount });
     }
-  }, [grid, terminals]);
+  }, [grid, isVisible, terminals]);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    // A hidden tab measures 0, and its programs must keep their size.
+    // A screen that the navigator has detached measures 0.
     if (layout.width > 0) {
       setSize({ width: layout.width, height: layout.height });
     }

@@ -1,5 +1,6 @@
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import type { ReactNode } from 'react';
+import { CodeBlock } from '../../components/code/CodeBlock';
 import { useCopyText } from '../../hooks/useCopyText';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useServices } from '../../hooks/useServices';
@@ -8,7 +9,6 @@ import { sanitizePaste } from '../../services/terminal/input/pasteEncoding';
 import { assertShellIsOpen } from '../../services/terminal/ShellChannel';
 import type { TerminalSession } from '../../services/terminal/TerminalSession';
 import { formatCount } from '../../utils/format';
-import { QuotedText } from './QuotedText';
 
 const PREVIEW_LINE_COUNT = 6;
 const PREVIEW_LINE_LENGTH = 200;
@@ -28,7 +28,7 @@ function renderPreview(lines: string[]): ReactNode {
     );
   const hiddenCount = lines.length - shownLines.length;
   const suffix = hiddenCount > 0 ? `\n… and ${formatCount(hiddenCount, 'more line')}` : '';
-  return <QuotedText text={shownLines.join('\n') + suffix} />;
+  return <CodeBlock code={shownLines.join('\n') + suffix} language="text" />;
 }
 
 export function useClipboardActions(session: TerminalSession): ClipboardActions {

@@ -1,12 +1,15 @@
 import { AppError } from '../../utils/errors/AppError';
+import { removeHiddenCharacters } from '../ai/hiddenCharacters';
+import { quoteShellArgument } from '../remote/shellQuoting';
 import { encodePaste, normalizeFileText } from './input/pasteEncoding';
-
-/** Controls (but tab and line feed), and the bidirectional, zero-width, filler and tag characters. */
-const HIDDEN_CHARACTER_PATTERN =
-  /[\x00-\x08\x0b-\x1f\x7f-\x9f\xad\u061c\u115f\u1160\u180e\u200b-\u200f\u2028-\u202e\u2060-\u206f\u3164\ufeff\uffa0\ufff9-\ufffb]|\u034f|\udb40/;
 
 /** Ctrl+V makes a POSIX line editor insert a tab instead of completing a word. */
 const QUOTED_TAB = '\x16\t';
+
+/** An escaped character, a quoted string or a comment. */
+const QUOTED_TEXT_PATTERN = /\\[^]|'[^']*'|"(?:\\[^]|[^"\\])*"|(?:^|\s)#.*/g;
+const HISTORY_REFERENCE_PATTERN = /![^\s=]|^\^/m;
+const COMMENT_PATTERN = /(^|[\s;])#/;
 
 export interface CommandContext {
   /** The name of the shell at the prompt, or null if no prompt was recognised. */
@@ -23,11 +26,28 @@ function normalizeCommand(command: string): string {
   return lines.join('\n');
 }
 
+/**
+ * At a prompt, bash and zsh replace `!x` with an earlier command, and zsh passes a comment on as
+ * arguments. `eval` reads the text as a script does, which is how it was reviewed.
+ */
+function preventPromptExpansion(text: string, shellName: string | null): string {
+  if (shellName !== 'bash' && shellName !== 'zsh') {
+    return text;
+  }
+  const expandableText = text.replace(QUOTED_TEXT_PATTERN, match =>
+    match.startsWith('"') ? match : '_',
+  );
+  const isAltered =
+    HISTORY_REFERENCE_PATTERN.test(expandableText) ||
+    (shellName === 'zsh' && COMMENT_PATTERN.test(text));
+  return isAltered ? `eval ${quoteShellArgument(text)}` : text;
+}
+
 /** Throws unless the user can see every character of `command`. */
 export function assertCommandIsVisible(command: string): void {
-  const index = normalizeCommand(command).search(HIDDEN_CHARACTER_PATTERN);
-  if (index >= 0) {
-    throw new AppError('terminalCommandHidden', `command has a hidden character at index ${index}`);
+  const text = normalizeCommand(command);
+  if (removeHiddenCharacters(text) !== text) {
+    throw new AppError('terminalCommandHidden', 'command has a control or invisible character');
   }
 }
 
@@ -48,8 +68,8 @@ export function encodeInsertion(command: string, context: CommandContext): strin
  * one block. Otherwise a program in the first line, such as sudo, would read the others as its input.
  */
 export function encodeExecution(command: string, context: CommandContext): string {
-  const text = normalizeCommand(command);
   const { shellName, isBracketedPasteOn, hasTrustedBracketedPaste } = context;
+  const text = preventPromptExpansion(normalizeCommand(command), shellName);
   const hasSeveralLines = text.includes('\n');
   if (!canInsertCommand(text, hasTrustedBracketedPaste)) {
     if (/^(ba|da|a|z|m?k)?sh$/.test(shellName ?? '')) {
@@ -61,5 +81,6 @@ export function encodeExecution(command: string, context: CommandContext): strin
       return `${encodePaste(block.replace(/\t/g, ' '), false)}\r`;
     }
   }
-  return `${encodePaste(text, isBracketedPasteOn)}\r`;
+  // fish always accepts a bracketed paste, though 3.6 does not announce it at its first prompt.
+  return `${encodePaste(text, isBracketedPasteOn || shellName === 'fish')}\r`;
 }

@@ -37,6 +37,12 @@ export async function getTerminalLinePoint(app: PreviewApp, text: string | RegEx
   return { x: x + 30, y: y + 8 };
 }
 
+/** After a touch, a browser would also click the backdrop of a dialog that the touch has opened. */
+export async function clickTerminalLine(app: PreviewApp, text: string | RegExp) {
+  const { x, y } = await getTerminalLinePoint(app, text);
+  await app.page.mouse.click(x, y);
+}
+
 /** Launches the app with `sshd` as its only server, and waits for the first prompt. */
 export async function openSshdTerminal(
   app: PreviewApp,

@@ -31,6 +31,9 @@ const BASELINE_BELOW_CENTER = 0.36;
 /** More than a screen of distinct CJK characters. */
 const MAX_CACHED_CELL_COUNT = 4000;
 
+/** A cell can hold any number of combining marks. */
+const MAX_CELL_LENGTH = 16;
+
 const ASCII_PATTERN = /^[ -~]*$/;
 
 /**
@@ -175,7 +178,7 @@ export class GlyphPainter {
       fontFamilies,
       fontSize: this.grid.fontSize,
     });
-    this.paragraphBuilder.addText(cell);
+    this.paragraphBuilder.addText(cell.slice(0, MAX_CELL_LENGTH));
     const paragraph = this.paragraphBuilder.build();
     paragraph.layout(this.grid.width);
     const [line] = paragraph.getLineMetrics();

@@ -26,9 +26,10 @@ export class ScrollController {
 
   /** Ends when the screen changes, or a shell would receive the arrow keys meant for a pager. */
   startMomentum(initialVelocity: number, point: Point): void {
-    const { emulator } = this.model;
+    const { emulator, tmuxScrollback } = this.model;
     const { isAlternateScreen } = emulator;
-    const deceleration = isAlternateScreen ? PROGRAM_DECELERATION : SCROLLBACK_DECELERATION;
+    const isProgramScrolling = isAlternateScreen && !tmuxScrollback.isEnabled;
+    const deceleration = isProgramScrolling ? PROGRAM_DECELERATION : SCROLLBACK_DECELERATION;
     let velocity = initialVelocity;
     this.momentum.start(elapsedMs => {
       velocity *= deceleration ** elapsedMs;

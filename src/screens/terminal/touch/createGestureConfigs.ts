@@ -23,6 +23,7 @@ interface GestureConfigs {
   drag: PanGestureConfig;
   longPress: PanGestureConfig;
   tap: TapGestureConfig;
+  stopMomentum(): void;
   stopAnimations(): void;
 }
 
@@ -105,6 +106,7 @@ export function createGestureConfigs(
       onDeactivate: endSelectionDrag,
     },
     tap: { disableReanimated: true, maxDistance: MAX_TAP_DISTANCE, onActivate: handleTap },
+    stopMomentum: () => scrolling.stopMomentum(),
     stopAnimations: () => {
       scrolling.stopMomentum();
       selecting.endDrag();

@@ -37,7 +37,7 @@ export function useTerminalGestures(
     [grid, listener, model],
   );
   useEffect(() => configs.stopAnimations, [configs]);
-  useEffect(() => model.input.subscribeToScrollResets(configs.stopAnimations), [configs, model]);
+  useEffect(() => model.input.subscribeToScrollResets(configs.stopMomentum), [configs, model]);
   return useCompetingGestures(
     usePinchGesture(usePinchConfig()),
     usePanGesture(configs.longPress),

@@ -11,6 +11,9 @@ const SCAN_BATCH_LINE_COUNT = 250;
 /** While output arrives, the count is refreshed this often. */
 const RECOUNT_DELAY_MS = 1000;
 
+/** Only the newest matches are kept, since one letter can match a million times. */
+export const MAX_MATCH_COUNT = 10_000;
+
 interface SearchState {
   query: string;
   /** Null until the first scan for `query` has finished. */
@@ -124,6 +127,7 @@ export class TerminalSearch {
     this.isScanPending = true;
     for (let batchIndex = 0; batchIndex < lineCount;) {
       batchIndex = this.scanBatch(batchIndex, anchor.lineOffset, matches);
+      matches.splice(0, matches.length - MAX_MATCH_COUNT);
       await new Promise(resolve => setTimeout(resolve, 0));
       if (this.pattern !== pattern) {
         anchor.dispose();

@@ -5,6 +5,7 @@ import type { TerminalTheme } from '../../../types/terminalTheme';
 import { ListenerSet } from '../../../utils/ListenerSet';
 import { answerColorQueries } from './colorQueries';
 import { observeExtraModes, type ExtraModes } from './extraModes';
+import { limitRepeatCounts } from './repeatLimits';
 
 export const SCROLLBACK_LINE_COUNT = 10_000;
 
@@ -18,8 +19,8 @@ const RESUME_THRESHOLD_BYTES = 16 * 1024;
 /** CAN ends an escape sequence that a lost connection has cut short. */
 const CANCEL_SEQUENCE = '\x18';
 const LEAVE_ALTERNATE_SCREEN = '\x1b[?1049l';
-/** A soft reset, then the mouse modes, which it leaves alone. */
-const RESET_MODES = '\x1b[!p\x1b[?1000;1006l';
+/** A soft reset, then the mouse modes and the window title, which it leaves alone. */
+const RESET_MODES = '\x1b[!p\x1b[?1000;1006l\x1b]2;\x07';
 
 export interface EmulatorOptions {
   size: TerminalSize;
@@ -57,6 +58,7 @@ export class TerminalEmulator {
     this.xterm.unicode.activeVersion = '11';
     this.buffers = this.xterm.buffer;
     this.extraModes = observeExtraModes(this.xterm.parser);
+    limitRepeatCounts(this.xterm.parser);
     answerColorQueries(this.xterm, options.getTheme);
     this.xterm.onData(data => options.onInput(data));
     this.xterm.onWriteParsed(() => this.reportChange());

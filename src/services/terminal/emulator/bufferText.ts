@@ -8,10 +8,33 @@ export interface LogicalLine {
   lastLineIndex: number;
 }
 
+/** Minified JSON can fill the scrollback with one line, which is then read in parts of this size. */
+const MAX_WRAPPED_LINE_COUNT = 64;
+
+function continuesLogicalLine(buffer: IBuffer, lineIndex: number): boolean {
+  if (lineIndex <= 0 || lineIndex >= buffer.length || !buffer.getLine(lineIndex)?.isWrapped) {
+    return false;
+  }
+  const partStartIndex = lineIndex - MAX_WRAPPED_LINE_COUNT;
+  return (
+    lineIndex % MAX_WRAPPED_LINE_COUNT !== 0 ||
+    findWrapStart(buffer, lineIndex, partStartIndex) > partStartIndex
+  );
+}
+
+/** Returns the nearest line at or above `lineIndex` that is not wrapped, but at least `minIndex`. */
+function findWrapStart(buffer: IBuffer, lineIndex: number, minIndex: number): number {
+  let startIndex = lineIndex;
+  while (startIndex > minIndex && buffer.getLine(startIndex)?.isWrapped) {
+    startIndex -= 1;
+  }
+  return startIndex;
+}
+
 /** Returns the logical line that contains the buffer line `lineIndex`. */
 export function readLogicalLine(buffer: IBuffer, lineIndex: number): LogicalLine {
   let firstLineIndex = lineIndex;
-  while (firstLineIndex > 0 && buffer.getLine(firstLineIndex)?.isWrapped) {
+  while (continuesLogicalLine(buffer, firstLineIndex)) {
     firstLineIndex -= 1;
   }
   let text = '';
@@ -19,7 +42,7 @@ export function readLogicalLine(buffer: IBuffer, lineIndex: number): LogicalLine
   do {
     text += buffer.getLine(nextLineIndex)?.translateToString(true) ?? '';
     nextLineIndex += 1;
-  } while (nextLineIndex < buffer.length && buffer.getLine(nextLineIndex)?.isWrapped);
+  } while (continuesLogicalLine(buffer, nextLineIndex));
   return { text, firstLineIndex, lastLineIndex: nextLineIndex - 1 };
 }
 
@@ -54,11 +77,12 @@ export function readRangeText(buffer: IBuffer, { start, end }: CellRange): strin
 
 /** Returns the last `lineCount` buffer lines. No logical line is cut, so neither is a secret in it. */
 export function readRecentOutput(buffer: IBuffer, lineCount: number): string {
-  const lines = readLogicalLines(buffer, buffer.length - lineCount, buffer.length);
-  return lines
-    .map(line => line.text.trimEnd())
-    .join('\n')
-    .trim();
+  const start = {
+    lineIndex: findWrapStart(buffer, Math.max(0, buffer.length - lineCount), 0),
+    columnIndex: 0,
+  };
+  const end = { lineIndex: buffer.length - 1, columnIndex: Infinity };
+  return readRangeText(buffer, { start, end }).trim();
 }
 
 /** Returns the cells of each UTF-16 code unit of `line.text`. */

@@ -1,0 +1,66 @@
+import {
+  buildNumberedLines,
+  createTestTerminal,
+  readVisibleText,
+} from '../../../../test/support/terminalModel';
+import { findOutputRange } from './textRanges';
+
+async function createTerminalWithSelection(lineCount: number) {
+  const terminal = await createTestTerminal(buildNumberedLines(lineCount));
+  const { buffer } = terminal.emulator;
+  terminal.viewport.setSelection(findOutputRange(buffer, buffer.length - 2));
+  return terminal;
+}
+
+test.each([300, 11_000])('stays in place when output follows %i lines', async lineCount => {
+  const terminal = await createTestTerminal(buildNumberedLines(lineCount));
+  terminal.viewport.scrollBy(-100);
+  const expectedText = readVisibleText(terminal);
+
+  await terminal.writeOutput('one more\r\n');
+
+  expect(readVisibleText(terminal)).toBe(expectedText);
+});
+
+test('returns to the end on a key press', async () => {
+  const terminal = await createTestTerminal(buildNumberedLines(300));
+  terminal.viewport.scrollBy(-100.5);
+
+  terminal.input.sendKey({ text: 'a' });
+
+  expect(terminal.viewport.getScrollPosition()).toBe(terminal.emulator.buffer.baseY);
+  expect(terminal.viewport.store.getState().isAtEnd).toBe(true);
+});
+
+test('stops at the start of the scrollback', async () => {
+  const { viewport } = await createTestTerminal(buildNumberedLines(30));
+
+  expect([viewport.scrollBy(-100), viewport.scrollBy(-1)]).toEqual([true, false]);
+});
+
+test('keeps a selection on its text while a full scrollback drops lines', async () => {
+  const terminal = await createTerminalWithSelection(11_000);
+
+  await terminal.writeOutput(buildNumberedLines(500, 11_001));
+
+  expect(terminal.viewport.getSelectedText()).toBe('line 11000');
+});
+
+test('keeps a selection in view while output arrives', async () => {
+  const terminal = await createTerminalWithSelection(30);
+
+  await terminal.writeOutput(buildNumberedLines(50, 31));
+
+  expect(readVisibleText(terminal)).toContain('line 30');
+});
+
+test.each([
+  ['a full-screen program starts', '\x1b[?1049h'],
+  ['the screen is cleared', '\x1b[2J'],
+])('drops the selection when %s', async (_name, output) => {
+  const terminal = await createTerminalWithSelection(30);
+
+  await terminal.writeOutput(output);
+
+  expect(terminal.viewport.getSelection()).toBeNull();
+});
