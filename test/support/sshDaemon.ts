@@ -30,13 +30,14 @@ function listDaemonProcessIds(daemonProcessIds: number[], account: SshAccount): 
   const sessionProcessIds = processIds.filter(id =>
     readProcessFile(id, 'environ').split('\0').includes(`HOME=${account.homeDirectory}`),
   );
-  const foundIds = new Set([...daemonProcessIds, ...sessionProcessIds]);
-  for (const foundId of foundIds) {
-    processIds
-      .filter((_id, index) => Number(parentIds[index]) === foundId)
-      .forEach(childId => foundIds.add(childId));
-  }
-  return [...foundIds];
+  const listProcessTree = (rootId: number): number[] => [
+    rootId,
+    ...processIds
+      .filter((_id, index) => Number(parentIds[index]) === rootId)
+      .flatMap(listProcessTree),
+  ];
+  // Parents come first, so that a client sees a lost connection and not a killed shell.
+  return [...new Set([...daemonProcessIds, ...sessionProcessIds].flatMap(listProcessTree))];
 }
 
 function killProcess(processId: number) {
