@@ -92,6 +92,14 @@ describe('sharing', () => {
     expect(app.transport.countOpenConnections()).toBe(0);
   });
 
+  test('closeServer closes the connection despite a lease', async () => {
+    await acquireLease();
+
+    app.connections.closeServer('web');
+
+    expect(app.transport.countOpenConnections()).toBe(0);
+  });
+
   test('a connection test leaves nothing open', async () => {
     await app.connections.testConnection(app.servers.findRecord('web')!);
 

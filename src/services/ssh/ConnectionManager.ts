@@ -92,6 +92,13 @@ export class ConnectionManager {
     this.machinesByServerId.forEach(machine => machine.checkConnection());
   }
 
+  /** Closes the connection, leases included, because it leads to the server's former address. */
+  closeServer(serverId: string): void {
+    this.disconnectListeners.emit(serverId);
+    const error = new AppError('connectionLost', `the address of server ${serverId} changed`);
+    this.machinesByServerId.get(serverId)?.close(error);
+  }
+
   /** Closes the connection of a deleted server, leases included. */
   removeServer(serverId: string): void {
     this.disconnectListeners.emit(serverId);
