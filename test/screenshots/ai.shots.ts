@@ -41,6 +41,8 @@ test('Ask AI', async ({ app }) => {
   await expect(app.getButton('Run')).toBeVisible();
   await captureScreen(app, 'ai-review');
   await captureWithKeyboard(app, 'ai-review-keyboard');
+  await app.page.getByRole('textbox', { name: 'Message to AI' }).fill('only log files');
+  await captureWithKeyboard(app, 'ai-refine-keyboard');
   await app.tapButton('Edit');
   await captureWithKeyboard(app, 'ai-edit-keyboard');
   await app.tapButton(/View what was sent/);
@@ -79,7 +81,7 @@ test('Ask AI failures', async ({ app }) => {
   await provider.stop();
 });
 
-test('Explain and history', async ({ app }) => {
+test('Explain', async ({ app }) => {
   await app.launch();
   await app.openServer('web-01');
   await waitForShellPrompt(app);
@@ -97,10 +99,6 @@ test('Explain and history', async ({ app }) => {
   await captureScreen(app, 'ai-explain-follow-up');
   await app.page.getByRole('link', { name: 'logrotate manual' }).tap();
   await captureScreen(app, 'ai-link');
-  await app.tapButton('Cancel');
-  await app.tapButton('Close', app.page.getByRole('dialog'));
-  await app.tapTab('AI');
-  await captureScreen(app, 'ai-history');
 });
 
 test('providers', async ({ app }) => {

@@ -16,6 +16,8 @@ import { useConversation } from './useConversation';
 const MAX_HEIGHT_FRACTION = 0.62;
 /** Below this height, in points, as above an open keyboard, a review card and the composer do not both fit. */
 const MIN_FULL_LAYOUT_HEIGHT = 640;
+/** Below this height, the composer fits only without its toolbar. */
+const MIN_TOOLBAR_LAYOUT_HEIGHT = 440;
 
 interface Props {
   serverId: string;
@@ -102,7 +104,7 @@ export function AskAiPanel({ serverId, target, getRecentOutput, onClose }: Props
           onBlur={() => setIsComposing(false)}
           placeholder={conversation.reply ? followUpPlaceholder : 'Describe what you need…'}
           autoFocus
-          toolbar={toolbar}
+          toolbar={isComposing && frameHeight < MIN_TOOLBAR_LAYOUT_HEIGHT ? null : toolbar}
           isBusy={conversation.isBusy}
           onSend={text =>
             conversation.sendMessage({

@@ -1,5 +1,6 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useMemo, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { parseCommandProposal } from '../../services/ai/reply/commandProposal';
 import type { CommandTarget } from '../../types/commandTarget';
 import { CommandReviewCard } from './CommandReviewCard';
@@ -8,6 +9,9 @@ import { PanelCard, PanelCardHeader } from './PanelCard';
 import { PrivacyNotice } from './PrivacyNotice';
 import { ReplyStatus } from './ReplyStatus';
 import type { ConversationController } from './useConversation';
+
+/** Below this window width, in points, the full title pushes the risk badge to a second line. */
+const MIN_FULL_TITLE_WIDTH = 375;
 
 interface Props {
   conversation: ConversationController;
@@ -21,6 +25,7 @@ export function AskAiReply({ conversation, target, onClose }: Props): ReactNode 
   const proposal = useMemo(() => reply && parseCommandProposal(reply.content), [reply]);
   const question = messages.findLast(message => message.role === 'user');
   const subtitle = question && `“${question.content}”`;
+  const title = useWindowDimensions().width < MIN_FULL_TITLE_WIDTH ? 'Review' : 'Review command';
   const notice = <PrivacyNotice sentRequest={sentRequest} />;
 
   if (reply && proposal) {
@@ -33,6 +38,7 @@ export function AskAiReply({ conversation, target, onClose }: Props): ReactNode 
         replyStatus={reply.status}
         dialect={dialect}
         target={target}
+        title={title}
         icon={Sparkles}
         subtitle={subtitle}
         notice={notice}

@@ -143,7 +143,7 @@ function CompleteCommandCard({ isWide, ...props }: Props & { isWide: boolean }):
       <CommandCautions review={review} target={target} />
       <View style={[styles.footer, isWide && styles.wideFooter]}>
         <View style={[styles.summary, isWide && styles.fill]}>
-          {explanation && editedCommand === null ? (
+          {explanation && !isEditing && editedCommand === null ? (
             <AppText variant={isWide ? 'body' : 'detail'}>{explanation}</AppText>
           ) : null}
           <Row>

@@ -64,11 +64,13 @@ export const MarkdownAnswer = memo(function MarkdownAnswerBlocks({
           dialect,
           suggestedLevel: block.suggestedLevel,
         };
+        // On Hermes, a grammar needs up to 100 ms for a long block, so it waits for the closing fence.
+        const isGrowing = block.kind === 'code' && !block.isClosed && status === 'streaming';
         return (
           <FencedBlock
             key={index}
             code={block.code}
-            language={block.language}
+            language={isGrowing ? 'text' : block.language}
             status={status}
             {...commandProps}
           />

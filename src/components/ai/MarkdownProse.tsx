@@ -1,11 +1,6 @@
-import ExternalLink from 'lucide-react-native/icons/external-link';
 import { memo, type ReactNode } from 'react';
 import { Text, View } from 'react-native';
 import Markdown, { MarkdownIt, type RenderRules } from 'react-native-markdown-display';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useCopyText } from '../../hooks/useCopyText';
-import { useDialogs } from '../../hooks/useDialogs';
-import { useServices } from '../../hooks/useServices';
 import {
   createThemedStyles,
   fonts,
@@ -16,6 +11,7 @@ import {
 } from '../../theme';
 import { CodeBlock } from '../code/CodeBlock';
 import { AppText } from '../ui';
+import { useOfferLink } from '../useOfferLink';
 
 /** The typographer would rewrite the quotes and dashes of a command in prose. */
 const MARKDOWN_PARSER = MarkdownIt({ typographer: false, html: false, linkify: false });
@@ -23,27 +19,9 @@ const MARKDOWN_PARSER = MarkdownIt({ typographer: false, html: false, linkify: f
 /** Shows its address first, since text from a log can make the model write any link. */
 function Link({ url, children }: { url: string; children: ReactNode }): ReactNode {
   const styles = useStyles();
-  const dialogs = useDialogs();
-  const copyText = useCopyText();
-  const { system } = useServices().platform;
-  const [offerLink] = useAsyncAction(async () => {
-    const isWebLink = /^https?:\/\//i.test(url);
-    const copyOption = { value: 'copy', label: 'Copy link' };
-    const choice = await dialogs.chooseOption({
-      title: isWebLink ? 'Open this link?' : 'This isn’t a web link',
-      icon: ExternalLink,
-      message: 'The AI wrote this address. Check it before you use it.',
-      details: <CodeBlock code={url} language="text" />,
-      options: isWebLink ? [{ value: 'open', label: 'Open link' }, copyOption] : [copyOption],
-    });
-    if (choice === 'open') {
-      await system.openUrl(url);
-    } else if (choice === 'copy') {
-      copyText(url);
-    }
-  });
+  const offerLink = useOfferLink('The AI wrote this address. Check it before you use it.');
   return (
-    <Text role="link" onPress={() => offerLink()} style={styles.link}>
+    <Text role="link" onPress={() => offerLink(url)} style={styles.link}>
       {children}
     </Text>
   );

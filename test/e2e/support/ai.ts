@@ -32,9 +32,8 @@ export function getAskAiPanel({ page }: PreviewApp) {
   return page.getByRole('region', { name: 'Ask AI' });
 }
 
-/** Long-presses the terminal line that matches `lineText`, selects everything and taps Explain. */
+/** Selects the output around the terminal line that matches `lineText`, and taps Explain. */
 export async function explainTerminalOutput(app: PreviewApp, lineText: string | RegExp) {
   await app.longPress(await getTerminalLinePoint(app, lineText));
-  await app.tapMenuItem('Select all');
   await app.tapMenuItem('Explain');
 }
