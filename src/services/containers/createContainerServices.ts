@@ -1,11 +1,18 @@
 import type { CoreServices } from '../createCoreServices';
-import type { SshServices } from '../ssh/createSshServices';
 import type { RemoteServices } from '../remote/createRemoteServices';
+import type { SshServices } from '../ssh/createSshServices';
+import { ContainerManager } from './ContainerManager';
 
-export interface ContainerServices {}
+export interface ContainerServices {
+  containers: ContainerManager;
+}
 
 export async function createContainerServices(
-  _services: CoreServices & SshServices & RemoteServices,
+  services: CoreServices & SshServices & RemoteServices,
 ): Promise<ContainerServices> {
-  return {};
+  const { servers, connections, addCleanup } = services;
+  const containers = new ContainerManager(services);
+  addCleanup(connections.subscribeToDisconnects(serverId => containers.closeServer(serverId)));
+  addCleanup(servers.subscribeToDeletions(serverId => containers.removeServer(serverId)));
+  return { containers };
 }
