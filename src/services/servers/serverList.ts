@@ -19,7 +19,7 @@ function createSortKey(text: string): string {
   return text.toLowerCase().replace(/\d+/g, digits => digits.padStart(SORT_KEY_DIGIT_COUNT, '0'));
 }
 
-function sortByText<Item>(items: Item[], getText: (item: Item) => string): Item[] {
+export function sortByText<Item>(items: Item[], getText: (item: Item) => string): Item[] {
   return items
     .map(item => ({ item, key: createSortKey(getText(item)) }))
     .sort((first, second) => Number(first.key > second.key) - Number(first.key < second.key))
@@ -57,6 +57,6 @@ export function matchesStatusFilter(status: ServerStatus, filter: StatusFilter):
   }
 }
 
-export function listTags(servers: Server[]): string[] {
-  return sortByText([...new Set(servers.flatMap(server => server.tags))], tag => tag);
+export function listTags(items: { tags: string[] }[]): string[] {
+  return sortByText([...new Set(items.flatMap(item => item.tags))], tag => tag);
 }

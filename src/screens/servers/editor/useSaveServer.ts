@@ -45,7 +45,7 @@ export function useSaveServer(): (server: Server) => Promise<boolean> {
       return false;
     }
     await servers.saveRecord(server);
-    redirectedServers.forEach(({ id }) => connections.removeServer(id));
+    redirectedServers.forEach(({ id }) => connections.closeServer(id));
     return true;
   };
 }
