@@ -1,8 +1,8 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { SentRequest } from '../../services/ai/conversation/sentRequest';
-import { textVariants, TOUCH_TARGET } from '../../theme';
+import { spacing, textVariants, TOUCH_TARGET } from '../../theme';
 import { AppText, Icon, Row, Touchable } from '../ui';
 import { SentRequestSheet } from './SentRequestView';
 import { useDefaultProvider } from './useDefaultProvider';
@@ -19,7 +19,7 @@ export function PrivacyNotice({ sentRequest }: { sentRequest: SentRequest | null
   const notice = (
     <Row gap={6} style={styles.notice}>
       <Icon icon={CloudUpload} size={15} color="foregroundTertiary" />
-      <Row style={styles.texts}>
+      <View style={styles.texts}>
         <AppText variant="footnote" color="foregroundTertiary" style={styles.sentence}>
           Requests leave this device and go to {providerLabel}
         </AppText>
@@ -28,7 +28,7 @@ export function PrivacyNotice({ sentRequest }: { sentRequest: SentRequest | null
             View what was sent
           </AppText>
         )}
-      </Row>
+      </View>
     </Row>
   );
   if (!sentRequest) {
@@ -48,6 +48,6 @@ export function PrivacyNotice({ sentRequest }: { sentRequest: SentRequest | null
 
 const styles = StyleSheet.create({
   notice: { alignItems: 'flex-start' },
-  texts: { flex: 1, flexWrap: 'wrap', rowGap: 0 },
+  texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   sentence: { flexShrink: 1 },
 });

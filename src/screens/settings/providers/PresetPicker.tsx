@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Chip, Row, Section } from '../../../components/ui';
+import { StyleSheet, View } from 'react-native';
+import { Chip, Section } from '../../../components/ui';
 import { PROVIDER_PRESETS, type ProviderPreset } from '../../../services/ai/providers/presets';
 import { spacing } from '../../../theme';
 
@@ -12,7 +12,7 @@ interface Props {
 export function PresetPicker({ selectedPreset, onSelect }: Props): ReactNode {
   return (
     <Section title="Provider" footer={selectedPreset.hint}>
-      <Row style={styles.chips}>
+      <View style={styles.chips}>
         {Object.values(PROVIDER_PRESETS).map(preset => (
           <Chip
             key={preset.name}
@@ -21,15 +21,16 @@ export function PresetPicker({ selectedPreset, onSelect }: Props): ReactNode {
             onPress={() => onSelect(preset)}
           />
         ))}
-      </Row>
+      </View>
     </Section>
   );
 }
 
 const styles = StyleSheet.create({
   chips: {
+    flexDirection: 'row',
     flexWrap: 'wrap',
-    rowGap: 0,
+    columnGap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
