@@ -1,6 +1,10 @@
 import { LLMock, type Fixture } from '@copilotkit/aimock';
 import { COMMAND_REPLIES } from './replies/commands';
+import { CONTAINER_LOG_REPLIES } from './replies/containerLogs';
+import { EDITOR_REPLIES } from './replies/editor';
 import { EXPLANATION_REPLIES } from './replies/explanations';
+import { RECOMMENDATION_REPLIES } from './replies/recommendations';
+import { SNIPPET_REPLIES } from './replies/snippets';
 
 /** Together, about the speed of a hosted model. */
 const CHUNK_LENGTH = 10;
@@ -18,7 +22,15 @@ For real answers, add a provider under Settings.`,
 };
 
 /** The first match wins. */
-const REPLIES: Fixture[] = [...COMMAND_REPLIES, ...EXPLANATION_REPLIES, FALLBACK_REPLY];
+const REPLIES: Fixture[] = [
+  ...SNIPPET_REPLIES,
+  ...RECOMMENDATION_REPLIES,
+  ...COMMAND_REPLIES,
+  ...CONTAINER_LOG_REPLIES,
+  ...EDITOR_REPLIES,
+  ...EXPLANATION_REPLIES,
+  FALLBACK_REPLY,
+];
 
 /** Starts the scripted LLM server on a free loopback port. */
 export async function startDemoProvider(chunkDelayMs = CHUNK_DELAY_MS): Promise<LLMock> {

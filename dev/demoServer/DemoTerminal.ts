@@ -33,7 +33,8 @@ export class DemoTerminal {
       this.logCommand(startupScript);
       const script = startupScript.replace(EXEC_LOGIN_SHELL_PATTERN, ':');
       const exitCode = await this.runCommand(script);
-      if (script === startupScript) {
+      const opensContainerShell = exitCode === 0 && script.includes('docker exec -it ');
+      if (script === startupScript && !opensContainerShell) {
         return exitCode;
       }
     }

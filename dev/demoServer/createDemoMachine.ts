@@ -1,10 +1,14 @@
 import { getCommandNames } from 'just-bash';
 import { createDiskPrograms } from './commands/disks';
+import { createDockerPrograms } from './commands/docker/createDockerPrograms';
 import { createEditorPrograms } from './commands/editor';
 import { createFilePrograms } from './commands/files';
+import { createSnippetPrograms } from './commands/snippets';
+import { createMetricPrograms } from './commands/metrics';
 import { createSudoPrograms } from './commands/sudo';
 import { createSystemPrograms } from './commands/system';
 import { createSystemdPrograms } from './commands/systemd';
+import { createTerminalPrograms } from './commands/terminal';
 import { createWebStackPrograms } from './commands/webStack';
 import type { DemoPrograms } from './commands/types';
 import { createWindowsPrograms } from './commands/windows';
@@ -21,8 +25,12 @@ const PROGRAM_FACTORIES: ((machine: DemoMachine) => DemoPrograms)[] = [
   createFilePrograms,
   createEditorPrograms,
   createDiskPrograms,
+  createDockerPrograms,
   createSystemdPrograms,
+  createMetricPrograms,
+  createTerminalPrograms,
   createWebStackPrograms,
+  createSnippetPrograms,
 ];
 
 export function createDemoMachine(host: DemoHost): DemoMachine {

@@ -105,6 +105,11 @@ export const SCENARIO_HOSTS: readonly DemoHost[] = [
   defineHost('sftp-only.example.com', { fault: 'sftpOnly' }),
   defineHost('sudo-password.example.com', { sudoPolicy: 'password' }),
   defineHost('no-sudo.example.com', { sudoPolicy: 'denied' }),
+  defineHost('no-docker.example.com'),
+  defineHost('docker-stopped.example.com'),
+  defineHost('docker-empty.example.com'),
+  defineHost('docker-fleet.example.com'),
+  defineHost('docker-denied.example.com', { sudoPolicy: 'password' }),
 ];
 
 /** Both ranges are reserved for documentation, so no real server is hidden by a demo host. */

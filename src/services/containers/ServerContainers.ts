@@ -152,7 +152,10 @@ export class ServerContainers {
     try {
       // Podman has no daemon, so ending its process would leave a restart half done.
       const options = { timeoutMs: ACTION_TIMEOUT_MS, isUninterruptible: true };
-      readStdout(await this.runRuntime(`${action} -- ${formatShellWord(containerId)}`, options));
+      const subcommand = action === 'remove' ? 'rm' : action;
+      readStdout(
+        await this.runRuntime(`${subcommand} -- ${formatShellWord(containerId)}`, options),
+      );
     } finally {
       await this.refreshList();
       this.setPendingAction(containerId, undefined);

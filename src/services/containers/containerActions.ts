@@ -4,11 +4,11 @@ const ACTIONS_BY_STATE: Record<ContainerState, ContainerAction[]> = {
   running: ['stop', 'pause', 'restart'],
   paused: ['stop', 'unpause', 'restart'],
   restarting: ['stop'],
-  exited: ['start'],
-  created: ['start'],
+  exited: ['start', 'remove'],
+  created: ['start', 'remove'],
   stopping: [],
   removing: [],
-  dead: [],
+  dead: ['remove'],
   unknown: [],
 };
 

@@ -22,7 +22,7 @@ export type ContainerState =
 
 export type ContainerHealth = 'healthy' | 'unhealthy' | 'starting';
 
-export type ContainerAction = 'start' | 'stop' | 'pause' | 'unpause' | 'restart';
+export type ContainerAction = 'start' | 'stop' | 'pause' | 'unpause' | 'restart' | 'remove';
 
 /** Each port is a number or a range, such as `8000-8010`. */
 export interface PortMapping {
