@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import { agreeToSend, openAskAi, sendAiMessage } from '../e2e/support/ai';
 import { expect, test } from '../e2e/support/fixtures';
 import type { PreviewApp } from '../e2e/support/PreviewApp';
 import {
@@ -50,6 +51,25 @@ test('terminal, selection, search and themes', async ({ app }) => {
   await app.tapButton('Done');
   await tapTerminalAction(app, 'Terminal theme');
   await captureScreen(app, 'terminal-theme-sheet');
+});
+
+test('busy terminal and disconnecting', async ({ app }) => {
+  await app.launch();
+  await openAskAi(app, 'web-01');
+  await sendAiMessage(app, 'show the 5 largest files in /var');
+  await agreeToSend(app);
+  await typeInTerminal(app, 'df -h | less\nvim\nsystemctl sta');
+  await app.tapButton('Run');
+  await expect(app.getButton('Run here anyway')).toBeVisible();
+  await captureScreen(app, 'terminal-busy');
+  await app.tapButton('Run in new terminal');
+  await waitForTerminalText(app, /find[^]*\$$/);
+  await app.tapButton('Server actions');
+  await captureScreen(app, 'terminal-menu');
+  await app.tapMenuItem('Disconnect');
+  await captureScreen(app, 'terminal-disconnect');
+  await app.tapButton('Disconnect');
+  await expect(app.getServerCard('web-01')).toBeVisible();
 });
 
 test('colours, box drawing and full-screen programs', async ({ app }) => {

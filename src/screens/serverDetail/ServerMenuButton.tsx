@@ -2,6 +2,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Unplug from 'lucide-react-native/icons/unplug';
 import type { ReactNode } from 'react';
 import { MenuButton } from '../../components/ui';
+import { useDisconnectServer } from '../../hooks/useDisconnectServer';
 import { useRecord } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { useAppNavigation } from '../../navigation/routes';
@@ -13,13 +14,15 @@ interface Props {
 }
 
 export function ServerMenuButton({ serverId, tabItems = [] }: Props): ReactNode {
-  const { servers, connections } = useServices();
+  const { servers } = useServices();
   const navigation = useAppNavigation();
   const server = useRecord(servers, serverId);
+  const disconnectServer = useDisconnectServer(serverId);
 
-  function disconnectServer(): void {
-    navigation.goBack();
-    connections.disconnectServer(serverId);
+  async function disconnectAndLeave(): Promise<void> {
+    if (await disconnectServer()) {
+      navigation.goBack();
+    }
   }
 
   const items: MenuItem[] = [
@@ -29,7 +32,7 @@ export function ServerMenuButton({ serverId, tabItems = [] }: Props): ReactNode 
       icon: Pencil,
       onSelect: () => navigation.navigate('ServerEditor', { serverId }),
     },
-    { label: 'Disconnect', icon: Unplug, isDestructive: true, onSelect: disconnectServer },
+    { label: 'Disconnect', icon: Unplug, isDestructive: true, onSelect: disconnectAndLeave },
   ];
   return (
     <MenuButton

@@ -130,7 +130,7 @@ const useStyles = createThemedStyles(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.md,
   },
   divider: { width: 1, marginVertical: spacing.md, backgroundColor: colors.toggleTrack },
 }));

@@ -53,7 +53,8 @@ export function TerminalTitleActions({
   return (
     <>
       <ServerTitleActions serverId={serverId} menuItems={menuItems}>
-        {focus.isFocused && (
+        {/* An iPad's keyboard has a key of its own for this. */}
+        {isCompact && focus.isFocused && (
           <IconButton
             icon={KeyboardOff}
             accessibilityLabel="Hide keyboard"

@@ -11,6 +11,7 @@ test.each([
   'admin@mac ~ % ',
   '❯ ',
   'deploy@web ~/app> ',
+  'web:~> ',
   'PS C:\\Users\\admin> ',
   'admin@WIN C:\\Users\\admin>',
   `deploy@web:/srv/${'long/'.repeat(20)}$ `,

@@ -1,8 +1,14 @@
 import type { TerminalEmulator } from './emulator/TerminalEmulator';
 
-/** The endings of POSIX prompts, then the default prompts of fish, PowerShell and cmd.exe. */
-const SHELL_PROMPT_PATTERN =
-  /[$#%❯] $|^\S+@\S+ [~/][^>]*> $|^PS [A-Z]:\\[^>]*> $|^(\S+@\S+ )?[A-Z]:\\[^>]*>$/;
+const SHELL_PROMPT_PATTERNS = [
+  /[$#%❯] $/,
+  // fish, then tcsh and openSUSE's bash.
+  /^\S+@\S+ [~/][^>]*> $/,
+  /^[\w.@-]+:[~/][^>]*> $/,
+  // PowerShell, then cmd.exe.
+  /^PS [A-Z]:\\[^>]*> $/,
+  /^(\S+@\S+ )?[A-Z]:\\[^>]*>$/,
+];
 
 /** psql's `db=# `, and progress output such as `42% ` or `#### `. */
 const PROMPT_LOOKALIKE_PATTERN = /^\w+[=\-'"(][*!]?# $|(^|[\s[(])[\d.]+ ?% $|## $/;
@@ -84,7 +90,8 @@ export class PromptTracker {
     if (line === null || this.confirmedPrompts.has(line)) {
       return line;
     }
-    return SHELL_PROMPT_PATTERN.test(line) && !PROMPT_LOOKALIKE_PATTERN.test(line) ? line : null;
+    const isPrompt = SHELL_PROMPT_PATTERNS.some(pattern => pattern.test(line));
+    return isPrompt && !PROMPT_LOOKALIKE_PATTERN.test(line) ? line : null;
   }
 
   /** True if something was typed and not yet entered, so that waiting would bring no prompt. */

@@ -27,10 +27,13 @@ function normalizeCommand(command: string): string {
 }
 
 /**
- * At a prompt, bash and zsh replace `!x` with an earlier command, and zsh passes a comment on as
- * arguments. `eval` reads the text as a script does, which is how it was reviewed.
+ * At a prompt, bash and zsh replace `!x` with an earlier command, zsh passes a comment on as
+ * arguments, and fish drops tabs. `eval` reads the text as a script does, which is how it was reviewed.
  */
 function preventPromptExpansion(text: string, shellName: string | null): string {
+  if (shellName === 'fish' && text.includes('\t')) {
+    return `eval '${text.replace(/['\\]/g, '\\$&').replace(/\t/g, "'\\t'")}'`;
+  }
   if (shellName !== 'bash' && shellName !== 'zsh') {
     return text;
   }
@@ -81,6 +84,5 @@ export function encodeExecution(command: string, context: CommandContext): strin
       return `${encodePaste(block.replace(/\t/g, ' '), false)}\r`;
     }
   }
-  // fish always accepts a bracketed paste, though 3.6 does not announce it at its first prompt.
-  return `${encodePaste(text, isBracketedPasteOn || shellName === 'fish')}\r`;
+  return `${encodePaste(text, isBracketedPasteOn)}\r`;
 }

@@ -64,3 +64,15 @@ test.each([
 
   expect(terminal.viewport.getSelection()).toBeNull();
 });
+
+test.each([20, 100])('keeps whole lines selected at a new width of %i', async columnCount => {
+  const line = 'x'.repeat(70);
+  const { emulator, viewport } = await createTestTerminal(
+    `${line}\r\n$ ls\r\n${line}\r\n${line}\r\n$ `,
+  );
+  viewport.setSelection(findOutputRange(emulator.buffer, 3));
+
+  emulator.resize({ columnCount, rowCount: 10 });
+
+  expect(viewport.getSelectedText()).toBe(`${line}\n${line}`);
+});

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { clampNumber } from '../../../utils/clampNumber';
 import { ListenerSet } from '../../../utils/ListenerSet';
-import { readRangeText } from '../emulator/bufferText';
+import { findWrapStart, readLogicalLine, readRangeText } from '../emulator/bufferText';
 import { LineAnchor } from '../emulator/LineAnchor';
 import type { TerminalEmulator } from '../emulator/TerminalEmulator';
 import type { CellPosition, CellRange } from '../types';
@@ -12,8 +12,9 @@ interface ViewportState {
 }
 
 interface Selection {
-  /** `range` and `viewportLineIndex` are relative to the anchor's creation. */
+  /** The start of the last logical line. The line indexes below are relative to its creation. */
   anchor: LineAnchor;
+  startAnchor: LineAnchor;
   range: CellRange;
   /** The viewport stays here, so that new output does not carry the selection away. */
   viewportLineIndex: number;
@@ -37,8 +38,8 @@ export class TerminalViewport {
     emulator.xterm.buffer.onBufferChange(() => this.setSelection(null));
     emulator.xterm.onResize(({ cols }) => {
       if (cols !== columnCount) {
+        this.reflowSelection(columnCount, cols);
         columnCount = cols;
-        this.setSelection(null);
       }
     });
   }
@@ -102,13 +103,38 @@ export class TerminalViewport {
     if (!range && !this.selection) {
       return;
     }
+    const { emulator } = this;
     this.selection?.anchor.dispose();
+    this.selection?.startAnchor.dispose();
     this.selection = range && {
-      anchor: new LineAnchor(this.emulator, range.end.lineIndex),
+      anchor: new LineAnchor(emulator, findWrapStart(emulator.buffer, range.end.lineIndex, 0)),
+      startAnchor: new LineAnchor(emulator, range.start.lineIndex),
       range,
-      viewportLineIndex: this.emulator.buffer.viewportY,
+      viewportLineIndex: emulator.buffer.viewportY,
     };
     this.reportChange();
+  }
+
+  /** Whole lines stay selected when the width changes, as it does when Explain opens beside them. */
+  private reflowSelection(previousColumnCount: number, columnCount: number): void {
+    if (!this.selection) {
+      return;
+    }
+    const { anchor, startAnchor, range } = this.selection;
+    const { buffer, isAlternateScreen } = this.emulator;
+    const hasWholeLines =
+      range.start.columnIndex === 0 && range.end.columnIndex >= previousColumnCount;
+    if (!hasWholeLines || isAlternateScreen || anchor.isLost || startAnchor.isLost) {
+      this.setSelection(null);
+      return;
+    }
+    this.setSelection({
+      start: { lineIndex: startAnchor.lineIndex, columnIndex: 0 },
+      end: {
+        lineIndex: readLogicalLine(buffer, anchor.lineIndex).lastLineIndex,
+        columnIndex: columnCount,
+      },
+    });
   }
 
   private followOutput(): void {

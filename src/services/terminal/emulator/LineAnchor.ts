@@ -23,6 +23,10 @@ export class LineAnchor {
     return this.marker && !this.isLost ? this.marker.line - this.initialLineIndex : 0;
   }
 
+  get lineIndex(): number {
+    return this.initialLineIndex + this.lineOffset;
+  }
+
   dispose(): void {
     this.marker?.dispose();
   }

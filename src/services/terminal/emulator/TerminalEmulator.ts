@@ -10,7 +10,7 @@ import { limitRepeatCounts } from './repeatLimits';
 export const SCROLLBACK_LINE_COUNT = 10_000;
 
 /** xterm.js yields only between writes, and Hermes parses about 1 KB in a millisecond. */
-const WRITE_SLICE_BYTES = 1024;
+const WRITE_SLICE_BYTES = 2048;
 
 /** All pending output is parsed before the effect of Ctrl+C shows, so the limit is low. */
 const PAUSE_THRESHOLD_BYTES = 32 * 1024;
