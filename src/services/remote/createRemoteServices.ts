@@ -12,7 +12,10 @@ export interface RemoteServices {
   serverFacts: ServerFactsCache;
 }
 
-function isConnectedByUser({ statesByServerId }: ConnectionsState, serverId: string): boolean {
+export function isConnectedByUser(
+  { statesByServerId }: ConnectionsState,
+  serverId: string,
+): boolean {
   const state = statesByServerId[serverId];
   return state?.status === 'connected' && state.isOpenedByUser;
 }
