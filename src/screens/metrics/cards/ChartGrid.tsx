@@ -1,0 +1,72 @@
+import { useMemo, type ComponentType, type ReactNode } from 'react';
+import type { HistorySnapshot } from '../../../services/metrics/history/MetricHistory';
+import type { MetricSchedule } from '../../../services/metrics/schedule';
+import type { SamplerState } from '../../../services/metrics/ServerSampler';
+import type { MetricKind } from '../../../services/metrics/types';
+import { buildChartModels } from '../chart/chartModels';
+import { ColumnGrid, getColumnWidth } from '../ColumnGrid';
+import { METRIC_LABELS } from '../metricLabels';
+import type { CardFrame } from './MetricCard';
+import {
+  CpuCard,
+  DiskCard,
+  MemoryCard,
+  NetworkCard,
+  type ResourceCardProps,
+} from './resourceCards';
+
+/** A narrower card cannot hold its subtitle, its badge and its values in one row. */
+const MIN_WIDE_CARD_WIDTH = 430;
+
+const CARDS: Record<MetricKind, ComponentType<ResourceCardProps>> = {
+  cpu: CpuCard,
+  mem: MemoryCard,
+  disk: DiskCard,
+  net: NetworkCard,
+};
+
+interface Props {
+  metrics: readonly MetricKind[];
+  history: HistorySnapshot;
+  schedule: MetricSchedule;
+  sampler: SamplerState;
+  width: number;
+}
+
+function getPlaceholder(
+  isCaptured: boolean,
+  status: SamplerState['status'],
+): CardFrame['placeholder'] {
+  if (!isCaptured) {
+    return { message: 'Not captured. Turn it on under Edit schedule.' };
+  }
+  if (status === 'starting') {
+    return { message: 'Waiting for the first sample…', isLoading: true };
+  }
+  return {
+    message:
+      status === 'sampling'
+        ? 'Unavailable. The server isn’t reporting this.'
+        : 'No samples in this period.',
+  };
+}
+
+export function ChartGrid({ metrics, history, schedule, sampler, width }: Props): ReactNode {
+  const charts = useMemo(() => buildChartModels(history), [history]);
+  return (
+    <ColumnGrid width={width}>
+      {metrics.map(metric => {
+        const ResourceCard = CARDS[metric];
+        const frame = {
+          title: METRIC_LABELS[metric],
+          chart: charts[metric],
+          isNarrow: getColumnWidth(width) < MIN_WIDE_CARD_WIDTH,
+          placeholder: getPlaceholder(schedule.metrics.includes(metric), sampler.status),
+        };
+        return (
+          <ResourceCard key={metric} frame={frame} history={history} reading={sampler.reading} />
+        );
+      })}
+    </ColumnGrid>
+  );
+}
