@@ -5,7 +5,7 @@ import type { DemoOutput, DemoProcess, DemoPrograms } from './types';
 
 /** Copies stdin or /dev/null. `seek` counts bytes, as with `bs=1`. */
 function copyBytes(args: string[], process: DemoProcess): DemoOutput {
-  const operands = Object.fromEntries(args.map(arg => arg.split(/=(.*)/s)));
+  const operands = Object.fromEntries(args.map(arg => arg.split(/[=](.*)/s)));
   const input = operands.if === '/dev/null' ? '' : latin1FromBytes(process.context.stdin);
   if (operands.of === undefined) {
     return { stdout: input, stdoutKind: 'bytes', stderr: '', exitCode: 0 };

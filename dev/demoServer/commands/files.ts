@@ -1,4 +1,5 @@
 /** File commands that need what just-bash does not model: owners, access rights and a terminal. */
+import { latin1FromBytes } from 'just-bash';
 import type { ExecResult } from 'just-bash';
 import { formatLongName, getNodeSize } from '../FileNode';
 import type { FileNode } from '../FileNode';
@@ -95,6 +96,11 @@ function readFiles(args: string[], process: DemoProcess): Promise<ExecResult> {
 
 /** With `-f`, repeats the last lines as if they were new. */
 async function readFileEnd(args: string[], process: DemoProcess): Promise<DemoOutput> {
+  // just-bash reads `-c +N`, which starts at byte N, as `-c N`.
+  if (args.length === 2 && args[0] === '-c' && args[1].startsWith('+')) {
+    const stdout = latin1FromBytes(process.context.stdin).slice(Number(args[1]) - 1);
+    return { stdout, stdoutKind: 'bytes', stderr: '', exitCode: 0 };
+  }
   const otherArgs = args.filter(arg => !FOLLOW_OPTIONS.includes(arg));
   const result = await readFiles(otherArgs, process);
   if (otherArgs.length === args.length || result.exitCode !== 0) {

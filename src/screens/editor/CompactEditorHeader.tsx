@@ -10,7 +10,8 @@ import { useDialogs } from '../../hooks/useDialogs';
 import { useRecord } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { findTextBuffer, hasUnsavedWork } from '../../services/editor/OpenFile';
-import { formatRemotePath, getBaseName, getParentPath } from '../../services/files/remotePath';
+import { formatDisplayPath } from '../../services/files/fileNames';
+import { getParentPath } from '../../services/files/remotePath';
 import { createThemedStyles, spacing, TOUCH_TARGET } from '../../theme';
 import { ServerTitleBarReplacement } from '../serverDetail/titleBarSlots';
 import { EditorMenuButton } from './EditorMenuButton';
@@ -26,11 +27,11 @@ function FileSwitcher({ files, file }: Omit<EditorHeaderProps, 'controls'>): Rea
     dialogs.showMenu({
       title: 'Open files',
       items: files.map(candidate => {
-        const directory = formatRemotePath(getParentPath(candidate.path));
+        const directory = formatDisplayPath(getParentPath(candidate.path));
         return {
-          label: getBaseName(candidate.path),
+          label: candidate.name,
           detail: hasUnsavedWork(candidate.store.getState()) ? `Unsaved · ${directory}` : directory,
-          icon: getFileIcon(getBaseName(candidate.path)),
+          icon: getFileIcon(candidate.name),
           isChecked: candidate === file,
           onSelect: () => editor.showFile(candidate),
         };
@@ -40,12 +41,12 @@ function FileSwitcher({ files, file }: Omit<EditorHeaderProps, 'controls'>): Rea
 
   return (
     <Touchable
-      aria-label={`${getBaseName(file.path)}, switch file`}
+      aria-label={`${file.name}, switch file`}
       onPress={showOpenFiles}
       style={styles.switcher}
     >
       <AppText variant="title" numberOfLines={1} style={styles.name}>
-        {getBaseName(file.path)}
+        {file.name}
       </AppText>
       <Icon icon={ChevronDown} size={16} />
     </Touchable>
@@ -63,9 +64,7 @@ export function CompactEditorHeader({ files, file, controls }: EditorHeaderProps
     <>
       <ServerTitleBarReplacement>
         <TitleBar
-          title={
-            files.length > 1 ? <FileSwitcher files={files} file={file} /> : getBaseName(file.path)
-          }
+          title={files.length > 1 ? <FileSwitcher files={files} file={file} /> : file.name}
           leading={
             <IconButton
               icon={ChevronLeft}
@@ -99,7 +98,7 @@ export function CompactEditorHeader({ files, file, controls }: EditorHeaderProps
           ellipsizeMode="middle"
           style={styles.location}
         >
-          {server?.name}:{formatRemotePath(getParentPath(file.path))}
+          {server?.name}:{formatDisplayPath(getParentPath(file.path))}
         </AppText>
         {buffer && <SaveStatus file={file} buffer={buffer} showsChangeCount />}
         <EditorMenuButton file={file} controls={controls} />

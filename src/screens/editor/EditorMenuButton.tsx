@@ -13,7 +13,7 @@ import { useCopyText } from '../../hooks/useCopyText';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useServices } from '../../hooks/useServices';
 import { findTextBuffer, hasUnsavedWork, type OpenFile } from '../../services/editor/OpenFile';
-import { formatRemotePath, getBaseName } from '../../services/files/remotePath';
+import { formatRemotePath } from '../../services/files/remotePath';
 import type { MenuItem } from '../../stores/Dialogs';
 import { formatDateTime } from '../../utils/format';
 import type { EditorControls } from './useEditorControls';
@@ -97,7 +97,7 @@ export function EditorMenuButton({
   return (
     <MenuButton
       accessibilityLabel="Editor actions"
-      title={getBaseName(file.path)}
+      title={file.name}
       items={[
         ...(findTextBuffer(state) ? textItems : []),
         {

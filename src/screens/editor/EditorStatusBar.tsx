@@ -10,7 +10,7 @@ import type { OpenFile } from '../../services/editor/OpenFile';
 import type { FileContent } from '../../services/editor/remoteFile/fileContent';
 import { detectTextFormat, type LineEnd } from '../../services/editor/text/lineEnds';
 import type { TextBuffer } from '../../services/editor/TextBuffer';
-import { formatRemotePath } from '../../services/files/remotePath';
+import { formatDisplayPath } from '../../services/files/fileNames';
 import { createThemedStyles, spacing, TOUCH_TARGET } from '../../theme';
 import { SaveStatus } from './SaveStatus';
 import type { EditorControls } from './useEditorControls';
@@ -96,7 +96,7 @@ export function EditorStatusBar({ file, buffer, controls }: Props): ReactNode {
             ellipsizeMode="head"
             style={styles.shrinking}
           >
-            {formatRemotePath(file.path)}
+            {formatDisplayPath(file.path)}
           </AppText>
           <SaveStatus file={file} buffer={buffer} />
         </Row>

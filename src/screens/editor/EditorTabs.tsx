@@ -8,7 +8,6 @@ import { getFileIcon } from '../../components/FileTypeIcon';
 import { Button, IconButton, TabBar, type TabBarItem } from '../../components/ui';
 import { useServices } from '../../hooks/useServices';
 import { findTextBuffer, hasUnsavedWork, type OpenFile } from '../../services/editor/OpenFile';
-import { getBaseName } from '../../services/files/remotePath';
 import { EditorMenuButton } from './EditorMenuButton';
 import type { EditorControls } from './useEditorControls';
 
@@ -18,13 +17,12 @@ export interface EditorHeaderProps {
   controls: EditorControls;
 }
 
-function buildTab({ id, path, store }: OpenFile): TabBarItem {
-  const title = getBaseName(path);
+function buildTab({ id, name, store }: OpenFile): TabBarItem {
   const isUnsaved = hasUnsavedWork(store.getState());
   return {
     id,
-    title,
-    icon: getFileIcon(title),
+    title: name,
+    icon: getFileIcon(name),
     indicator: isUnsaved ? { tone: 'warning', description: 'unsaved' } : undefined,
   };
 }

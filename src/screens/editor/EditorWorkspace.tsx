@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { EditorKeyBar } from '../../components/editor/EditorKeyBar';
 import { EditorSurface } from '../../components/editor/EditorSurface';
@@ -35,7 +35,11 @@ export function EditorWorkspace({ files, file, isShown }: Props): ReactNode {
   }, [page, files, buffer]);
 
   return (
-    <Fill aria-hidden={!isShown} style={!isShown && [StyleSheet.absoluteFill, styles.hidden]}>
+    <Fill
+      collapsable={false}
+      aria-hidden={!isShown}
+      style={!isShown && [StyleSheet.absoluteFill, styles.hidden]}
+    >
       {isShown && (
         <>
           <Header files={files} file={file} controls={controls} />
@@ -46,7 +50,7 @@ export function EditorWorkspace({ files, file, isShown }: Props): ReactNode {
         </>
       )}
       <Fill>
-        <Fill aria-hidden={!buffer}>
+        <Fill collapsable={false} aria-hidden={!buffer}>
           <EditorSurface
             page={page}
             buffer={buffer}

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { AnswerSheet } from '../../components/ai/AnswerSheet';
 import { useTerminalCommandTarget } from '../../hooks/useTerminalCommandTarget';
 import type { OpenFile } from '../../services/editor/OpenFile';
-import { getBaseName } from '../../services/files/remotePath';
 
 interface Props {
   file: OpenFile;
@@ -18,7 +17,7 @@ export function ExplainSheet({ file, selectedText, onClose }: Props): ReactNode 
       serverId={file.serverId}
       purpose="explain"
       title="Explain"
-      question={`Explain this part of the file ${getBaseName(file.path)}.`}
+      question={`Explain this part of the file ${file.name}.`}
       attachment={selectedText}
       target={target}
       onClose={onClose}

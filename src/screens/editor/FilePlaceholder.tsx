@@ -1,12 +1,14 @@
 import Binary from 'lucide-react-native/icons/binary';
+import Download from 'lucide-react-native/icons/download';
 import Lock from 'lucide-react-native/icons/lock';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button, EmptyState, ErrorState, LoadingState } from '../../components/ui';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useServices } from '../../hooks/useServices';
 import type { OpenFile } from '../../services/editor/OpenFile';
-import { getBaseName } from '../../services/files/remotePath';
 import { useTheme } from '../../theme';
 import { hasErrorCode } from '../../utils/errors/AppError';
 import { describeError } from '../../utils/errors/describeError';
@@ -22,7 +24,14 @@ interface Props {
 function PlaceholderContent({ file, controls }: Props): ReactNode {
   const { loaded, isLoading, loadError } = useStore(file.store);
   const canUseSudo = useCanUseSudo(file.serverId);
-  const name = getBaseName(file.path);
+  const { name, serverId, path } = file;
+  const { editor, files } = useServices();
+  const [downloadFile, isStartingDownload] = useAsyncAction(async () => {
+    const serverFiles = files.getServerFiles(serverId);
+    serverFiles.downloadEntries([await serverFiles.getEntry(path)]);
+    editor.hideEditor(serverId);
+    await editor.closeFile(file);
+  });
   const closeButton = <Button label="Close file" onPress={controls.closeFile} />;
 
   if (loaded) {
@@ -33,6 +42,13 @@ function PlaceholderContent({ file, controls }: Props): ReactNode {
         title="This isn’t a text file"
         message={`${name} holds ${formatBytes(loaded.saved.size)} of binary data, which editing would damage. Download it to open it in another app.`}
       >
+        <Button
+          label="Download"
+          variant="primary"
+          icon={Download}
+          isLoading={isStartingDownload}
+          onPress={() => downloadFile()}
+        />
         {closeButton}
       </EmptyState>
     );

@@ -4,7 +4,6 @@ import { useDialogs } from '../../hooks/useDialogs';
 import { useServices } from '../../hooks/useServices';
 import { EditorPageClient } from '../../services/editor/EditorPageClient';
 import { hasUnsavedWork, type OpenFile } from '../../services/editor/OpenFile';
-import { getBaseName } from '../../services/files/remotePath';
 import type { EditorShortcut, SearchOptions } from '../../types/editorProtocol';
 
 const EMPTY_SEARCH: SearchOptions = {
@@ -101,7 +100,7 @@ export function useEditorControls(file: OpenFile): EditorControls {
     const isConfirmed =
       !hasUnsavedWork(state) ||
       (await dialogs.confirmAction({
-        title: `Close ${getBaseName(file.path)}?`,
+        title: `Close ${file.name}?`,
         message: state.unverifiedSave
           ? 'Its last save wasn’t confirmed, so the server’s copy may be incomplete. Your unsaved changes will be lost.'
           : 'Your unsaved changes will be lost.',

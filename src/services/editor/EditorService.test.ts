@@ -156,8 +156,9 @@ describe('saving', () => {
     ).toEqual(['v5', 'v4', 'v3', 'v2', 'v1']);
   });
 
-  test('saves text outside ASCII on a demo server', async () => {
-    const { file, machine } = await openDemoFile('caf\n');
+  test('saves text outside ASCII with sudo on a demo server', async () => {
+    const { file, machine } = await openDemoFile('é\n', { owner: 'root', mode: 0o600 });
+    await file.loadContent({ usesSudo: true });
 
     await saveFileText(file, 'café 🚀\n\n');
 

@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import { encodeUtf8 } from '../../utils/bytes';
 import { AppError, hasErrorCode } from '../../utils/errors/AppError';
+import { ignoreMissingFile } from '../files/sftpAccess';
 import type { OpenFile, OpenFileDependencies } from './OpenFile';
 import { MAX_EDITABLE_BYTES } from './remoteFile/fileContent';
 import type { FileLocation, ServerCopy } from './remoteFile/RemoteFiles';
@@ -50,17 +51,8 @@ export class FileSaver {
   ) {}
 
   /** Resolves null if the file has been deleted. */
-  async readServerCopy(
-    location: FileLocation = this.file.getLocation(),
-  ): Promise<ServerCopy | null> {
-    try {
-      return await this.dependencies.remoteFiles.readFile(location);
-    } catch (error) {
-      if (hasErrorCode(error, 'fileNotFound')) {
-        return null;
-      }
-      throw error;
-    }
+  readServerCopy(location: FileLocation = this.file.getLocation()): Promise<ServerCopy | null> {
+    return ignoreMissingFile(this.dependencies.remoteFiles.readFile(location));
   }
 
   /** Resolves when the server is known to hold `newText`. */
@@ -158,7 +150,10 @@ export class FileSaver {
     const { unverifiedSave } = store.getState();
     const previousText =
       unverifiedSave?.previousText ?? (serverCopy ?? this.file.getLoaded().saved).text;
-    store.setState({ unverifiedSave: { previousText, newText } });
+    // A Restore keeps the interrupted save's new text, in case it is interrupted too.
+    if (!unverifiedSave || newText !== previousText) {
+      store.setState({ unverifiedSave: { previousText, newText } });
+    }
     if (!(await draftWriter.flushDraft())) {
       store.setState({ unverifiedSave });
       throw new AppError('deviceFileFailed', 'the draft could not be stored before the write');

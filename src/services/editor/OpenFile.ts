@@ -4,6 +4,8 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { BackgroundTask } from '../../types/device';
 import type { LanguageId, SerializedChanges } from '../../types/editorProtocol';
 import { hasErrorCode } from '../../utils/errors/AppError';
+import { formatFileName } from '../files/fileNames';
+import { getBaseName } from '../files/remotePath';
 import { computeChangeSet } from './diff/textChanges';
 import type { Draft, DraftStore, UnverifiedSave } from './DraftStore';
 import { DraftWriter } from './DraftWriter';
@@ -56,6 +58,8 @@ export function findTextBuffer({ loaded }: OpenFileState): TextBuffer | null {
 
 /** One tab of the editor: a remote file, its edits and its draft. */
 export class OpenFile {
+  /** For display: it has escapes in place of unprintable characters. */
+  readonly name: string;
   readonly store: StoreApi<OpenFileState>;
   readonly draftWriter: DraftWriter;
   readonly saver: FileSaver;
@@ -68,6 +72,7 @@ export class OpenFile {
     private readonly dependencies: OpenFileDependencies,
     draft: Draft | null = null,
   ) {
+    this.name = formatFileName(getBaseName(path));
     this.store = createStore<OpenFileState>(() => ({
       loaded: null,
       isLoading: false,

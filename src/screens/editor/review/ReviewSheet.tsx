@@ -6,7 +6,6 @@ import { useRecord } from '../../../hooks/useRecords';
 import { useServices } from '../../../hooks/useServices';
 import { buildUnifiedDiff } from '../../../services/editor/diff/unifiedDiff';
 import type { OpenFile } from '../../../services/editor/OpenFile';
-import { getBaseName } from '../../../services/files/remotePath';
 import type { EditorControls, StoredVersion } from '../useEditorControls';
 import { ConflictNotice } from './ConflictNotice';
 import { DiffList } from './DiffList';
@@ -50,7 +49,7 @@ export function ReviewSheet({ file, version, controls }: Props): ReactNode {
   return (
     <SideSheet
       title={version?.title ?? 'Review changes'}
-      subtitle={`${getBaseName(file.path)} on ${server?.name}`}
+      subtitle={`${file.name} on ${server?.name}`}
       icon={FileDiff}
       onClose={controls.closePanel}
     >

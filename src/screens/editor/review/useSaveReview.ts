@@ -11,7 +11,6 @@ import {
   mergeWithServerCopy,
   type ServerCopyStatus,
 } from '../../../services/editor/saveConflicts';
-import { getBaseName } from '../../../services/files/remotePath';
 import { hasErrorCode } from '../../../utils/errors/AppError';
 import { useCanUseSudo } from '../useCanUseSudo';
 import type { StoredVersion } from '../useEditorControls';
@@ -129,7 +128,7 @@ export function useSaveReview(
     setSaveError(null);
     await file.saver.saveText(newText, { usesSudo, reviewedServerCopy: serverCopy });
     haptics.playFeedback('success');
-    dialogs.showToast(`Saved ${getBaseName(file.path)}`);
+    dialogs.showToast(`Saved ${file.name}`);
     onDone();
   }, handleSaveError);
 

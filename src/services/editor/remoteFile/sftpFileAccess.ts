@@ -2,13 +2,12 @@ import { SFTP_CHUNK_BYTES } from '../../../types/sftp';
 import type { SftpClient, SftpHandle } from '../../../types/sftp';
 import { concatenateBytes } from '../../../utils/bytes';
 import { AppError } from '../../../utils/errors/AppError';
+import { getFileKind, PERMISSION_BITS } from '../../files/fileMode';
+import { releaseHandle } from '../../files/sftpAccess';
 import { readRemoteRange, writeRemoteRange } from '../../files/sftpStreams';
 import { isBinary, MAX_WHOLE_FILE_BYTES, TAIL_BYTES } from './fileContent';
 import type { FileWrite, RemoteFileBytes } from './fileContent';
 import { assertFiniteFile, isKernelPath } from './kernelFiles';
-
-const FILE_TYPE_MASK = 0o170000;
-const REGULAR_FILE_TYPE = 0o100000;
 
 /** Reads to the real end: a file in /proc reports size 0, and a log can grow meanwhile. */
 async function readRemainder(
@@ -36,11 +35,11 @@ export async function readFileWithSftp(sftp: SftpClient, path: string): Promise<
     sftp.resolvePath(path),
   ]);
   // Opening a FIFO would block the server's SFTP process, which every feature shares.
-  if ((mode & FILE_TYPE_MASK) !== REGULAR_FILE_TYPE) {
+  if (getFileKind(mode) !== 'file') {
     throw new AppError('notRegularFile', `the file has mode ${mode.toString(8)}`);
   }
   assertFiniteFile(realPath);
-  const attributes = { size, mode: mode & ~FILE_TYPE_MASK, isKernelFile: isKernelPath(realPath) };
+  const attributes = { size, mode: mode & PERMISSION_BITS, isKernelFile: isKernelPath(realPath) };
   const handle = await sftp.openFile(path, 'r');
   try {
     const head = await readRemoteRange(sftp, handle, 0, SFTP_CHUNK_BYTES);
@@ -53,8 +52,7 @@ export async function readFileWithSftp(sftp: SftpClient, path: string): Promise<
       : await readRemainder(sftp, handle, head, size);
     return { ...attributes, bytes, isTail };
   } finally {
-    // The reply cannot change the result, and waiting for it would cost a round trip.
-    sftp.closeHandle(handle).catch(() => {});
+    releaseHandle(sftp, handle);
   }
 }
 
