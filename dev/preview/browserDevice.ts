@@ -1,3 +1,5 @@
+import { XhrStreamClient } from '../../src/services/http/XhrStreamClient';
+import type { HttpRequest, HttpResponseListener } from '../../src/types/http';
 import { FakeClipboard, FakeSystemActions } from '../standIns/fakeDevice';
 import { downloadFile } from './downloadFile';
 
@@ -27,5 +29,16 @@ export class BrowserSystemActions extends FakeSystemActions {
   shareText(text: string): Promise<void> {
     downloadFile('shared.txt', text);
     return super.shareText(text);
+  }
+}
+
+/** Anthropic answers a cross-origin request only if it carries this opt-in header. */
+export class BrowserHttpClient extends XhrStreamClient {
+  sendRequest(request: HttpRequest, listener: HttpResponseListener): Promise<void> {
+    const headers = { ...request.headers };
+    if ('anthropic-version' in headers) {
+      headers['anthropic-dangerous-direct-browser-access'] = 'true';
+    }
+    return super.sendRequest({ ...request, headers }, listener);
   }
 }

@@ -7,17 +7,11 @@ async function saveSeedRecord(
   { storage }: AppServices,
   { type, value }: SeedRecord,
 ): Promise<void> {
-  const collection = storage.records.listCollections().find(candidate => candidate.type === type);
+  const collection = storage.records.findCollection(type);
   if (!collection) {
     throw new Error(`no collection has the type "${type}"`);
   }
-  const encryptedFields: Record<string, string> = {};
-  for (const [name, fieldValue] of Object.entries(value)) {
-    if (name.endsWith('Enc') && fieldValue !== null) {
-      encryptedFields[name] = await storage.secrets.encryptSecret(fieldValue);
-    }
-  }
-  await collection.saveRecord({ ...value, ...encryptedFields });
+  await collection.saveRecord(await storage.secrets.encryptFields(value));
 }
 
 /** Stores a scenario's data, and a test's own records, through the app's services. */

@@ -1,12 +1,11 @@
 import { newWebSocketRpcSession } from 'capnweb';
 import { AppRegistry } from 'react-native';
 import { App } from '../../App';
-import { XhrStreamClient } from '../../src/services/http/XhrStreamClient';
 import type { WebCrypto } from '../../src/types/crypto';
 import { BRIDGE_PATH, type HostServices, type PreviewHost } from '../bridge/hostServices';
 import { importValue } from '../bridge/marshalling';
 import { FakeDevice } from '../standIns/fakeDevice';
-import { BrowserClipboard, BrowserSystemActions } from './browserDevice';
+import { BrowserClipboard, BrowserHttpClient, BrowserSystemActions } from './browserDevice';
 import { BrowserDeviceFiles } from './BrowserDeviceFiles';
 import { openBrowserStorage } from './browserStorage';
 import { IframeEditorHost } from './IframeEditorHost';
@@ -45,7 +44,7 @@ export async function startPreview(): Promise<void> {
     ...new FakeDevice(),
     ...storage,
     ...(await openHostServices(deviceId, parameters.get('icloud') ?? 'default')),
-    http: new XhrStreamClient(),
+    http: new BrowserHttpClient(),
     crypto: crypto as WebCrypto,
     deviceFiles: new BrowserDeviceFiles(),
     clipboard: new BrowserClipboard(),

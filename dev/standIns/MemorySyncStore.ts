@@ -9,11 +9,14 @@ import type {
 
 /** One iCloud account's private record store, in memory. Devices share it by sharing the instance. */
 export class MemorySyncStore implements SyncStore {
-  private readonly recordsById = new Map<string, RemoteRecord>();
+  status: SyncAccountStatus = { isAvailable: true, accountId: 'account-1' };
+  pageSize = 200;
+  /** In order of change. A record's version tag is its change number. */
+  readonly recordsById = new Map<string, RemoteRecord>();
   private changeCount = 0;
 
   async getStatus(): Promise<SyncAccountStatus> {
-    return { isAvailable: true, accountId: 'account' };
+    return this.status;
   }
 
   async pushRecords(requests: PushRequest[]): Promise<PushResult[]> {
@@ -21,10 +24,15 @@ export class MemorySyncStore implements SyncStore {
   }
 
   async pullChanges(changeToken: string | null): Promise<PulledChanges> {
-    const records = [...this.recordsById.values()].filter(
+    const changedRecords = [...this.recordsById.values()].filter(
       ({ versionTag }) => Number(versionTag) > Number(changeToken),
     );
-    return { records, changeToken: String(this.changeCount), hasMore: false };
+    const records = changedRecords.slice(0, this.pageSize);
+    return {
+      records,
+      changeToken: records.at(-1)?.versionTag ?? String(this.changeCount),
+      hasMore: changedRecords.length > records.length,
+    };
   }
 
   private saveRecord({ record, versionTag }: PushRequest): PushResult {
@@ -33,6 +41,7 @@ export class MemorySyncStore implements SyncStore {
       return { outcome: 'conflict', id: record.id, remote };
     }
     this.changeCount += 1;
+    this.recordsById.delete(record.id);
     this.recordsById.set(record.id, { record, versionTag: String(this.changeCount) });
     return { outcome: 'saved', id: record.id, versionTag: String(this.changeCount) };
   }

@@ -34,6 +34,7 @@ export interface PulledChanges {
  */
 export interface SyncStore {
   getStatus(): Promise<SyncAccountStatus>;
+  /** Resolves one result for each request, in the same order. */
   pushRecords(requests: PushRequest[]): Promise<PushResult[]>;
   /** A null `changeToken` requests every record. */
   pullChanges(changeToken: string | null): Promise<PulledChanges>;

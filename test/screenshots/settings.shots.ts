@@ -19,7 +19,10 @@ test('app lock', async ({ app, page }) => {
   await leaveAppPastTimeout(app);
   await captureScreen(app, 'lock');
   await enterPasscode(app, WRONG_PASSCODE.repeat(5));
-  await page.getByText(/^Try again/).waitFor();
+  await page
+    .getByText(/^Try again/)
+    .last()
+    .waitFor();
   await captureScreen(app, 'lock-delay');
   await app.tapButton('Forgot passcode?');
   await captureScreen(app, 'lock-forgotten-passcode');

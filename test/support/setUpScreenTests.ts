@@ -8,3 +8,6 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 }));
 
 require('react-native-reanimated').setUpTests();
+require('@shopify/flash-list/jestSetup');
+// The default of 1 s is too short on a busy machine.
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 15_000 });

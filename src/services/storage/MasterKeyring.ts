@@ -29,7 +29,7 @@ async function readKey(platform: KeyringPlatform, masterKeyId: string): Promise<
  * deleted, so a second device cannot replace the key of the first.
  */
 export class MasterKeyring {
-  private readonly keysById = new Map<string, AesGcmKey>();
+  private readonly keysById = new Map<string, Promise<AesGcmKey>>();
 
   private constructor(
     private readonly platform: KeyringPlatform,
@@ -37,7 +37,7 @@ export class MasterKeyring {
     /** The key that encrypts everything written on this device. */
     readonly activeKey: AesGcmKey,
   ) {
-    this.keysById.set(activeKeyId, activeKey);
+    this.keysById.set(activeKeyId, Promise.resolve(activeKey));
   }
 
   /** Creates the active key if it is missing. A keychain error rejects and creates nothing. */
@@ -61,12 +61,19 @@ export class MasterKeyring {
   }
 
   /** Rejects with `masterKeyMissing` until iCloud Keychain has delivered the key. */
-  async getKey(masterKeyId: string): Promise<AesGcmKey> {
-    const key = this.keysById.get(masterKeyId) ?? (await readKey(this.platform, masterKeyId));
+  getKey(masterKeyId: string): Promise<AesGcmKey> {
+    // The promise is cached, so that records which decrypt together share one keychain read.
+    const key = this.keysById.get(masterKeyId) ?? this.loadKey(masterKeyId);
+    this.keysById.set(masterKeyId, key);
+    key.catch(() => this.keysById.delete(masterKeyId));
+    return key;
+  }
+
+  private async loadKey(masterKeyId: string): Promise<AesGcmKey> {
+    const key = await readKey(this.platform, masterKeyId);
     if (!key) {
       throw new AppError('masterKeyMissing', `master key ${masterKeyId} is not in the keychain`);
     }
-    this.keysById.set(masterKeyId, key);
     return key;
   }
 }

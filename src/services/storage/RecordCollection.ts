@@ -2,9 +2,16 @@ import type { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { Clock } from '../../types/device';
 import type { EncryptedRecord } from '../../types/storage';
+import { AppError } from '../../utils/errors/AppError';
 import { ListenerSet } from '../../utils/ListenerSet';
-import type { RecordCipher, UnreadableReason } from './RecordCipher';
+import { RECORD_FORMAT_VERSION, type RecordCipher, type UnreadableReason } from './RecordCipher';
 import type { RecordTable } from './RecordTable';
+
+/**
+ * An edit beats the version that it replaces, even if this device's clock is behind. It also beats
+ * a copy of that version from a backup, which is stored 1 ms later.
+ */
+const MIN_EDIT_STEP_MS = 2;
 
 export interface Identified {
   /** A UUID, or a fixed name that is unique across all record types. It is not encrypted. */
@@ -23,8 +30,7 @@ export interface CollectionBackend {
   table: RecordTable;
   cipher: RecordCipher;
   clock: Clock;
-  runExclusive<Result>(task: () => Promise<Result>): Promise<Result>;
-  notifyLocalChange(): void;
+  commitLocalChanges(encryptChanges: () => Promise<EncryptedRecord[]>): Promise<void>;
 }
 
 /** The synced records of one type, decrypted in memory. State changes after SQLite has committed. */
@@ -58,15 +64,20 @@ export class RecordCollection<Value extends Identified> {
   }
 
   /** Saves all of `values` or none. */
-  saveRecords(values: Value[]): Promise<void> {
-    return this.commitChanges(() =>
-      Promise.all(values.map(value => this.encryptNextVersion(value.id, this.schema.parse(value)))),
+  async saveRecords(values: Value[]): Promise<void> {
+    await this.writeNextVersions(
+      values.map(value => ({ id: value.id, value: this.schema.parse(value) })),
     );
   }
 
   /** Replaces the record with a tombstone. */
   deleteRecord(id: string): Promise<void> {
-    return this.commitChanges(async () => [await this.encryptNextVersion(id, null)]);
+    return this.writeNextVersions([{ id, value: null }]);
+  }
+
+  countUnreadableRecords(reason: UnreadableReason): number {
+    const reasons = [...this.store.getState().unreadableReasonsById.values()];
+    return reasons.filter(candidate => candidate === reason).length;
   }
 
   /** Updates the state from `records`, which SQLite already holds. */
@@ -93,19 +104,28 @@ export class RecordCollection<Value extends Identified> {
     deletedIds.forEach(id => this.deletionListeners.emit(id));
   }
 
-  private commitChanges(encryptChanges: () => Promise<EncryptedRecord[]>): Promise<void> {
-    return this.backend.runExclusive(async () => {
-      const records = await encryptChanges();
-      await this.backend.table.writeLocalChanges(records);
-      await this.applyStoredRecords(records);
-      this.backend.notifyLocalChange();
+  private writeNextVersions(changes: { id: string; value: Value | null }[]): Promise<void> {
+    return this.backend.commitLocalChanges(async () => {
+      const storedById = await this.backend.table.findRecords(changes.map(({ id }) => id));
+      return Promise.all(
+        changes.map(({ id, value }) => this.encryptNextVersion(id, value, storedById.get(id))),
+      );
     });
   }
 
-  private async encryptNextVersion(id: string, value: Value | null): Promise<EncryptedRecord> {
-    const { table, clock, cipher } = this.backend;
-    // An edit must beat the version that it replaces, even if this device's clock is behind.
-    const updatedAt = Math.max(clock.getTime(), (await table.getUpdatedAt(id)) + 1);
+  private async encryptNextVersion(
+    id: string,
+    value: Value | null,
+    stored: EncryptedRecord | undefined,
+  ): Promise<EncryptedRecord> {
+    if (stored && stored.formatVersion > RECORD_FORMAT_VERSION) {
+      throw new AppError(
+        'databaseTooNew',
+        `record ${id} has formatVersion ${stored.formatVersion}`,
+      );
+    }
+    const { clock, cipher } = this.backend;
+    const updatedAt = Math.max(clock.getTime(), (stored?.updatedAt ?? 0) + MIN_EDIT_STEP_MS);
     const deletedAt = value === null ? updatedAt : null;
     return cipher.encryptRecord({ id, type: this.type, updatedAt, deletedAt }, value);
   }

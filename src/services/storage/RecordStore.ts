@@ -1,8 +1,9 @@
 import pLimit from 'p-limit';
 import type { z } from 'zod';
 import type { Clock } from '../../types/device';
+import type { EncryptedRecord } from '../../types/storage';
 import { ListenerSet } from '../../utils/ListenerSet';
-import type { RecordCipher } from './RecordCipher';
+import type { RecordCipher, UnreadableReason } from './RecordCipher';
 import { RecordCollection } from './RecordCollection';
 import type { CollectionBackend, Identified } from './RecordCollection';
 import type { RecordTable } from './RecordTable';
@@ -13,6 +14,9 @@ export class RecordStore implements CollectionBackend {
   private readonly writeQueue = pLimit(1);
   private readonly localChangeListeners = new ListenerSet();
   readonly subscribeToLocalChanges = this.localChangeListeners.subscribe;
+  private readonly collectionListeners = new ListenerSet();
+  /** The listener runs whenever the state of any collection changes. */
+  readonly subscribeToCollections = this.collectionListeners.subscribe;
 
   constructor(
     readonly table: RecordTable,
@@ -27,6 +31,7 @@ export class RecordStore implements CollectionBackend {
   ): Promise<RecordCollection<Value>> {
     const collection = new RecordCollection(type, schema, this);
     await collection.applyStoredRecords(await this.table.listRecords(type));
+    collection.store.subscribe(() => this.collectionListeners.emit());
     this.collections.push(collection);
     return collection;
   }
@@ -35,11 +40,47 @@ export class RecordStore implements CollectionBackend {
     return this.collections;
   }
 
+  findCollection(type: string): RecordCollection<Identified> | undefined {
+    return this.collections.find(collection => collection.type === type);
+  }
+
+  countUnreadableRecords(reason: UnreadableReason): number {
+    return this.collections.reduce(
+      (total, collection) => total + collection.countUnreadableRecords(reason),
+      0,
+    );
+  }
+
   runExclusive<Result>(task: () => Promise<Result>): Promise<Result> {
     return this.writeQueue(task);
   }
 
-  notifyLocalChange(): void {
-    this.localChangeListeners.emit();
+  /** Stores what `encryptChanges` resolves in one transaction. No other write runs in between. */
+  commitLocalChanges(encryptChanges: () => Promise<EncryptedRecord[]>): Promise<void> {
+    return this.runExclusive(async () => {
+      const records = await encryptChanges();
+      await this.table.writeLocalChanges(records);
+      await this.applyStoredRecords(records);
+      this.localChangeListeners.emit();
+    });
+  }
+
+  /** Hands each record to its collection. A record of an unknown type stays in SQLite only. */
+  async applyStoredRecords(records: EncryptedRecord[]): Promise<void> {
+    for (const type of new Set(records.map(record => record.type))) {
+      await this.findCollection(type)?.applyStoredRecords(
+        records.filter(record => record.type === type),
+      );
+    }
+  }
+
+  /** Opens the records whose master key has arrived since they were loaded. */
+  retryWaitingRecords(): Promise<void> {
+    return this.runExclusive(async () => {
+      const ids = this.collections.flatMap(({ store }) => [
+        ...store.getState().unreadableReasonsById.keys(),
+      ]);
+      await this.applyStoredRecords([...(await this.table.findRecords(ids)).values()]);
+    });
   }
 }

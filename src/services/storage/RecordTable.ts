@@ -1,5 +1,37 @@
 import { encryptedRecordSchema } from '../../types/storage';
-import type { EncryptedRecord, SqlDatabase } from '../../types/storage';
+import type { EncryptedRecord, SqlDatabase, SqlStatement } from '../../types/storage';
+import type { PushRequest, RemoteRecord } from '../../types/sync';
+
+const RECORD_COLUMNS = [
+  'id',
+  'type',
+  'updatedAt',
+  'deletedAt',
+  'masterKeyId',
+  'formatVersion',
+  'payload',
+] as const;
+
+function buildUpsert(
+  record: EncryptedRecord,
+  isPushPending: boolean,
+  versionTag: string | null,
+): SqlStatement {
+  return {
+    sql: `INSERT INTO records (${RECORD_COLUMNS.join(', ')}, isPushPending, versionTag)
+      VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)
+      ON CONFLICT (id) DO UPDATE SET
+        updatedAt = excluded.updatedAt, deletedAt = excluded.deletedAt,
+        masterKeyId = excluded.masterKeyId, formatVersion = excluded.formatVersion,
+        payload = excluded.payload, isPushPending = excluded.isPushPending,
+        versionTag = coalesce(excluded.versionTag, versionTag)`,
+    parameters: [
+      ...RECORD_COLUMNS.map(column => record[column]),
+      Number(isPushPending),
+      versionTag,
+    ],
+  };
+}
 
 /** The SQL of the `records` table, which holds every record that syncs. */
 export class RecordTable {
@@ -13,28 +45,39 @@ export class RecordTable {
     return rows.map(row => encryptedRecordSchema.parse(row));
   }
 
-  /** Resolves 0 if no record or tombstone has `id`. */
-  async getUpdatedAt(id: string): Promise<number> {
+  /** Resolves the records and tombstones that exist, by ID. */
+  async findRecords(ids: string[]): Promise<Map<string, EncryptedRecord>> {
     const rows = await this.database.executeStatement(
-      'SELECT updatedAt FROM records WHERE id = ?',
-      [id],
+      'SELECT * FROM records WHERE id IN (SELECT value FROM json_each(?))',
+      [JSON.stringify(ids)],
     );
-    return Number(rows[0]?.updatedAt ?? 0);
+    return new Map(rows.map(row => [String(row.id), encryptedRecordSchema.parse(row)]));
+  }
+
+  async listPendingPushes(): Promise<PushRequest[]> {
+    const rows = await this.database.executeStatement(
+      'SELECT * FROM records WHERE isPushPending = 1 ORDER BY rowid',
+    );
+    return rows.map(row => ({
+      record: encryptedRecordSchema.parse(row),
+      versionTag: row.versionTag === null ? null : String(row.versionTag),
+    }));
   }
 
   /** Stores changes made on this device, and queues them for the next push. */
   writeLocalChanges(records: EncryptedRecord[]): Promise<void> {
+    return this.database.executeTransaction(records.map(record => buildUpsert(record, true, null)));
+  }
+
+  writeMergedRecords(entries: (RemoteRecord & { isPushPending: boolean })[]): Promise<void> {
     return this.database.executeTransaction(
-      records.map(({ id, type, updatedAt, deletedAt, masterKeyId, formatVersion, payload }) => ({
-        sql: `INSERT INTO records
-            (id, type, updatedAt, deletedAt, masterKeyId, formatVersion, payload, isPushPending)
-          VALUES (?, ?, ?, ?, ?, ?, ?, 1)
-          ON CONFLICT (id) DO UPDATE SET
-            updatedAt = excluded.updatedAt, deletedAt = excluded.deletedAt,
-            masterKeyId = excluded.masterKeyId, formatVersion = excluded.formatVersion,
-            payload = excluded.payload, isPushPending = 1`,
-        parameters: [id, type, updatedAt, deletedAt, masterKeyId, formatVersion, payload],
-      })),
+      entries.map(({ record, isPushPending, versionTag }) =>
+        buildUpsert(record, isPushPending, versionTag),
+      ),
     );
+  }
+
+  async resetPushState(): Promise<void> {
+    await this.database.executeStatement('UPDATE records SET isPushPending = 1, versionTag = NULL');
   }
 }

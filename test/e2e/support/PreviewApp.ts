@@ -14,6 +14,7 @@ interface Point {
 
 interface LaunchOptions {
   scenario?: Scenario;
+  device?: string;
   records?: SeedRecord[];
 }
 
@@ -30,7 +31,7 @@ export class PreviewApp {
     return WINDOW_SIZES[this.sizeName].viewport.width < 700;
   }
 
-  async launch({ scenario = 'demo', records = [] }: LaunchOptions = {}) {
+  async launch({ scenario = 'demo', device = 'a', records = [] }: LaunchOptions = {}) {
     const session = await this.page.context().newCDPSession(this.page);
     await session.send('Emulation.setSafeAreaInsetsOverride', {
       insets: WINDOW_SIZES[this.sizeName].insets,
@@ -40,7 +41,7 @@ export class PreviewApp {
       records,
     );
     await this.page.goto(
-      `${process.env.RACKSIDE_PREVIEW_URL}/?scenario=${scenario}&icloud=${this.iCloudAccountId}`,
+      `${process.env.RACKSIDE_PREVIEW_URL}/?scenario=${scenario}&device=${device}&icloud=${this.iCloudAccountId}`,
     );
     await this.waitForFirstScreen();
   }
