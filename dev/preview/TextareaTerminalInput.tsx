@@ -2,7 +2,6 @@ import {
   useLayoutEffect,
   useRef,
   type CSSProperties,
-  type FocusEvent,
   type KeyboardEvent,
   type ReactNode,
 } from 'react';

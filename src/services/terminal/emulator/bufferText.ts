@@ -23,7 +23,7 @@ function continuesLogicalLine(buffer: IBuffer, lineIndex: number): boolean {
 }
 
 /** Returns the nearest line at or above `lineIndex` that is not wrapped, but at least `minIndex`. */
-function findWrapStart(buffer: IBuffer, lineIndex: number, minIndex: number): number {
+export function findWrapStart(buffer: IBuffer, lineIndex: number, minIndex: number): number {
   let startIndex = lineIndex;
   while (startIndex > minIndex && buffer.getLine(startIndex)?.isWrapped) {
     startIndex -= 1;
