@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { createThemedStyles, spacing, TOUCH_TARGET, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -42,10 +42,17 @@ export function TabBar({
   trailing,
 }: Props): ReactNode {
   const styles = useStyles();
+  const scrollRef = useRef<ScrollView>(null);
+
+  function revealTab({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    scrollRef.current?.scrollTo({ x: Math.max(0, layout.x - 2 * TOUCH_TARGET), animated: false });
+  }
+
   return (
     <Row gap={0} style={styles.bar}>
       {leading}
       <ScrollView
+        ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="always"
@@ -53,7 +60,13 @@ export function TabBar({
         {tabs.map(({ id, title, icon, indicator }) => {
           const isActive = id === activeTabId;
           return (
-            <Row key={id} gap={0} style={[styles.tab, isActive && styles.activeTab]}>
+            <Row
+              // A new key makes the tab report its layout when it becomes active.
+              key={`${id}/${isActive}`}
+              onLayout={isActive ? revealTab : undefined}
+              gap={0}
+              style={[styles.tab, isActive && styles.activeTab]}
+            >
               <Touchable
                 role="tab"
                 aria-selected={isActive}
