@@ -34,7 +34,7 @@ export function applyAppearance({ isDark, fontSize, colors }: EditorAppearance):
   const variables = {
     ...colors,
     // The two appended hex digits are the opacity.
-    activeLine: `${colors.foreground}12`,
+    activeLine: `${colors.foreground}${isDark ? '14' : '0C'}`,
     selection: `${colors.statusInfo}55`,
     searchMatch: `${colors.warningGraphic}4D`,
     fontSize: `${fontSize}px`,

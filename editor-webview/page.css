@@ -114,11 +114,12 @@ body .cm-editor {
 .token-keyword {
   color: var(--violet);
 }
-.token-property {
-  color: var(--statusInfo);
-}
 .token-string {
   color: var(--primary);
+}
+/* Follows the string rule, because a JSON key has both classes. */
+.token-property {
+  color: var(--statusInfo);
 }
 .token-number {
   color: var(--statusWarning);

@@ -2,7 +2,7 @@
 // A namespace import lets esbuild leave the unused parts of zod out of the page.
 import * as z from 'zod';
 
-export const languageIdSchema = z.enum([
+const languageIdSchema = z.enum([
   'plainText',
   'apache',
   'batch',

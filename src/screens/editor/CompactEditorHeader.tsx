@@ -90,19 +90,21 @@ export function CompactEditorHeader({ files, file, controls }: EditorHeaderProps
           }
         />
       </ServerTitleBarReplacement>
-      <Row style={styles.locationBar}>
-        <AppText
-          variant="monospaceSmall"
-          color="foregroundTertiary"
-          numberOfLines={1}
-          ellipsizeMode="middle"
-          style={styles.location}
-        >
-          {server?.name}:{formatDisplayPath(getParentPath(file.path))}
-        </AppText>
-        {buffer && <SaveStatus file={file} buffer={buffer} showsChangeCount />}
-        <EditorMenuButton file={file} controls={controls} />
-      </Row>
+      {!(buffer && controls.search) && (
+        <Row style={styles.locationBar}>
+          <AppText
+            variant="monospaceSmall"
+            color="foregroundTertiary"
+            numberOfLines={1}
+            ellipsizeMode="middle"
+            style={styles.location}
+          >
+            {server?.name}:{formatDisplayPath(getParentPath(file.path))}
+          </AppText>
+          {buffer && <SaveStatus file={file} buffer={buffer} showsChangeCount />}
+          <EditorMenuButton file={file} controls={controls} />
+        </Row>
+      )}
     </>
   );
 }

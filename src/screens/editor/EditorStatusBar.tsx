@@ -86,7 +86,7 @@ export function EditorStatusBar({ file, buffer, controls }: Props): ReactNode {
   }
 
   return (
-    <Row gap={isCompact ? spacing.sm : spacing.lg} style={styles.bar}>
+    <Row gap={isCompact ? spacing.md : spacing.lg} style={styles.bar}>
       {!isCompact && (
         <Row gap={spacing.lg} style={styles.location}>
           <AppText

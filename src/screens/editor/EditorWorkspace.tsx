@@ -65,7 +65,10 @@ export function EditorWorkspace({ files, file, isShown }: Props): ReactNode {
       </Fill>
       {isShown && buffer && (
         <>
-          <EditorStatusBar file={file} buffer={buffer} controls={controls} />
+          {/* On a phone, the find bar and the keyboard leave little room for text. */}
+          {!(isCompact && search) && (
+            <EditorStatusBar file={file} buffer={buffer} controls={controls} />
+          )}
           {isEditable && <EditorKeyBar page={page} hasHistoryKeys={isCompact} />}
           <EditorPanel file={file} controls={controls} />
         </>

@@ -61,8 +61,16 @@ function PlaceholderContent({ file, controls }: Props): ReactNode {
     );
   }
   if (canUseSudo && hasErrorCode(loadError, 'permissionDenied', 'sudoRejected')) {
+    const { title, message } = describeError(loadError);
     return (
-      <EmptyState icon={Lock} tone="warning" {...describeError(loadError)}>
+      <EmptyState
+        icon={Lock}
+        tone="warning"
+        title={title}
+        message={
+          hasErrorCode(loadError, 'permissionDenied') ? `Your account can’t read ${name}.` : message
+        }
+      >
         <Button
           label="Open with sudo"
           variant="primary"

@@ -167,3 +167,14 @@ test('does not overwrite a change made while the new text was being sent', async
   expect(sshd.readFile('raced')).toBe('port 81');
   await sshd.stop();
 });
+
+test('saves over SFTP when the shell sees another file at the same path', async () => {
+  const sshd = await startSshd({ extraConfig: ['Subsystem sftp internal-sftp -d %d/share'] });
+  sshd.writeFile('share/notes', 'from sftp');
+  sshd.writeFile('notes', 'unrelated');
+
+  await saveFileText(await openSshdFile(sshd, 'notes'), 'new');
+
+  expect([sshd.readFile('share/notes'), sshd.readFile('notes')]).toEqual(['new', 'unrelated']);
+  await sshd.stop();
+});

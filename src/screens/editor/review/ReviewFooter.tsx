@@ -83,12 +83,13 @@ function ConflictActions({ review }: Pick<Props, 'review'>): ReactNode {
 
 export function ReviewFooter({ review, serverId, onClose }: Props): ReactNode {
   const styles = useStyles();
+  const keepsReplacedVersion = ['unknown', 'unchanged', 'changed'].includes(review.serverStatus);
   const hasConflict = review.serverStatus === 'changed' || review.serverStatus === 'notEditable';
   return (
     <View style={styles.footer}>
       <View style={styles.checks}>
         <ServerCheck review={review} serverId={serverId} />
-        {!review.error && (
+        {!review.error && keepsReplacedVersion && (
           <CheckLine icon={History} text="The version that you replace is kept on this device." />
         )}
       </View>

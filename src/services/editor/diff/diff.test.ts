@@ -37,6 +37,12 @@ test('numbers the lines of a hunk on both sides', () => {
   ]);
 });
 
+test('removes only the indentation that a whole hunk shares', () => {
+  const { rows } = buildUnifiedDiff('  a:\n  b\n', '  a:\n    b\n');
+
+  expect(rows.slice(1, -1)).toMatchObject([{ line: 'a:\n' }, { line: 'b\n' }, { line: '  b\n' }]);
+});
+
 test('counts every change of a large file, and limits the rows', () => {
   const oldText = buildLines(50_000, index => `setting_${index} = old`);
   const newText = buildLines(50_000, index => `setting_${index} = ${index % 2 ? 'old' : 'new'}`);

@@ -100,11 +100,44 @@ function* generateRows(
   }
 }
 
+function findSharedIndentation(diffLines: DiffLine[]): string {
+  const lines = diffLines.map(({ line }) => line).filter(line => !/^\r?\n$/.test(line));
+  let indentation = /^[ \t]*/.exec(lines[0] ?? '')?.[0] ?? '';
+  for (const line of lines) {
+    while (!line.startsWith(indentation)) {
+      indentation = indentation.slice(0, -1);
+    }
+  }
+  return indentation;
+}
+
+function removePrefix(text: string, prefix: string): string {
+  return text.startsWith(prefix) ? text.slice(prefix.length) : text;
+}
+
+/** Removes the indentation that all lines of a hunk share, so that nested code fits a phone. */
+function outdentHunks(rows: DiffRow[]): void {
+  let hunkLines: DiffLine[] = [];
+  for (const row of rows) {
+    if (row.kind === 'hunkStart') {
+      hunkLines = [];
+    } else if (row.kind === 'hunkEnd') {
+      const indentation = findSharedIndentation(hunkLines);
+      for (const hunkLine of hunkLines) {
+        hunkLine.line = removePrefix(hunkLine.line, indentation);
+        hunkLine.counterpart &&= removePrefix(hunkLine.counterpart, indentation);
+      }
+    } else {
+      hunkLines.push(row);
+    }
+  }
+}
+
 export function buildUnifiedDiff(oldText: string, newText: string): UnifiedDiff {
   const oldLines = splitLines(oldText);
   const newLines = splitLines(newText);
   const changes = findLineChanges(oldLines, newLines);
-  const rows = [];
+  const rows: DiffRow[] = [];
   for (const row of generateRows(oldLines, newLines, changes)) {
     if (rows.push(row) > MAX_ROW_COUNT) {
       break;
@@ -112,8 +145,9 @@ export function buildUnifiedDiff(oldText: string, newText: string): UnifiedDiff 
   }
   const isTruncated = rows.length > MAX_ROW_COUNT;
   if (isTruncated && rows[MAX_ROW_COUNT].kind !== 'hunkEnd') {
-    rows.push({ kind: 'hunkEnd' } as const);
+    rows.push({ kind: 'hunkEnd' });
   }
+  outdentHunks(rows);
   return {
     rows,
     isTruncated,
