@@ -7,12 +7,15 @@ import type { SshServices } from '../ssh/createSshServices';
 import type { SettingsGroup } from '../storage/SettingsGroup';
 import { ServerContainers, type ContainerAccess } from './ServerContainers';
 
-const DEFAULT_ACCESS: ContainerAccess = { usesSudo: false, prefersPodman: false };
+const DEFAULT_ACCESS: ContainerAccess = { usesSudo: false, preferredRuntimeName: 'docker' };
+
+const accessSchema = z.object({
+  usesSudo: z.boolean(),
+  preferredRuntimeName: z.enum(['docker', 'podman']),
+});
 
 const settingsSchema = z.object({
-  accessByServerId: z
-    .record(z.string(), z.object({ usesSudo: z.boolean(), prefersPodman: z.boolean() }).optional())
-    .default({}),
+  accessByServerId: z.record(z.string(), accessSchema.optional()).default({}),
 });
 
 type Dependencies = Pick<

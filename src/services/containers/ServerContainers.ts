@@ -14,7 +14,13 @@ import {
   readStdout,
   STATS_ARGUMENTS,
 } from './runtimeCommands';
-import type { ContainerAction, ContainerInfo, ContainerRuntime, RunRuntime } from './types';
+import type {
+  ContainerAction,
+  ContainerInfo,
+  ContainerRuntime,
+  RunRuntime,
+  RuntimeName,
+} from './types';
 
 export const REFRESH_INTERVAL_MS = 5000;
 /** A container can ask for minutes to shut down. */
@@ -26,7 +32,7 @@ const MAX_OUTPUT_BYTES = 16 * 1024 * 1024;
 export interface ContainerAccess {
   usesSudo: boolean;
   /** Applies where both runtimes are installed. */
-  prefersPodman: boolean;
+  preferredRuntimeName: RuntimeName;
 }
 
 export interface ServerContainersState extends ContainerAccess {
@@ -137,10 +143,10 @@ export class ServerContainers {
 
   /** Discards the list, and the result of any refresh in progress. */
   changeAccess(changes: Partial<ContainerAccess>): void {
-    const { usesSudo, prefersPodman } = { ...this.store.getState(), ...changes };
+    const { usesSudo, preferredRuntimeName } = { ...this.store.getState(), ...changes };
     this.shownRefreshNumber = this.startedRefreshNumber;
-    this.store.setState({ ...UNLOADED_STATE, usesSudo, prefersPodman });
-    this.dependencies.saveAccess({ usesSudo, prefersPodman });
+    this.store.setState({ ...UNLOADED_STATE, usesSudo, preferredRuntimeName });
+    this.dependencies.saveAccess({ usesSudo, preferredRuntimeName });
   }
 
   /** Settles once the list shows the outcome. A container runs one action at a time. */
@@ -212,9 +218,9 @@ export class ServerContainers {
     if (installedRuntimes.length === 0) {
       throw new AppError('containerRuntimeMissing', 'neither docker nor podman is in PATH');
     }
-    const preferredName = this.store.getState().prefersPodman ? 'podman' : 'docker';
+    const { preferredRuntimeName } = this.store.getState();
     const runtime =
-      installedRuntimes.find(({ name }) => name === preferredName) ?? installedRuntimes[0];
+      installedRuntimes.find(({ name }) => name === preferredRuntimeName) ?? installedRuntimes[0];
     this.store.setState({ installedRuntimes, runtime });
     return runtime;
   }

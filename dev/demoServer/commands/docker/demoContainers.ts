@@ -124,7 +124,7 @@ function createFleetContainers(): DemoContainer[] {
         composeProject: `tenant-${Math.floor(index / 20) + 1}`,
         health: index % 7 === 1 ? 'unhealthy' : 'healthy',
         ports: [`${20_000 + index}:8080/tcp`],
-        cpuPct: (index * 37) % 160,
+        cpuPct: index === 1 ? 142 : (index % 23) / 10,
         memoryMb: 100 + ((index * 611) % 1900),
       },
     ),

@@ -14,7 +14,6 @@ const OUTPUT_END_LENGTH = 1000;
 export interface ContainerLogState {
   /** Null until the first lines have loaded. */
   lines: LogLine[] | null;
-  isFollowing: boolean;
   error: unknown;
 }
 
@@ -22,7 +21,6 @@ export interface ContainerLogState {
 export class ContainerLog {
   readonly store = createStore<ContainerLogState>(() => ({
     lines: null,
-    isFollowing: false,
     error: null,
   }));
   private readonly buffer = new LogBuffer();
@@ -44,7 +42,7 @@ export class ContainerLog {
     }
     this.controller = new AbortController();
     const { signal } = this.controller;
-    this.store.setState({ isFollowing: true, error: null });
+    this.store.setState({ error: null });
     try {
       // Only a command that ends can tell an empty log from a slow one.
       if (this.store.getState().lines === null) {
@@ -68,7 +66,6 @@ export class ContainerLog {
     if (this.publishTimer !== undefined) {
       this.publishLines();
     }
-    this.store.setState({ isFollowing: false });
   }
 
   private async readLog(shouldFollow: boolean, signal: AbortSignal): Promise<void> {
