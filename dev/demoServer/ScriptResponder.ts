@@ -13,6 +13,8 @@ import { DemoShell } from './DemoShell';
 const TOKEN_PATTERN = /\^rackside%+([\w-]+):/;
 const JOB_PATTERN = /^\{\njob_script='([^']*(?:'\\''[^']*)*)'\n(?:print_job_stdin\(\) (.*)\n)?/;
 const LOGIN_SHELL_COMMAND_PATTERN = /^exec sh -c 'eval "\$\(printf "(.*)"\)"'$/;
+/** Starts the shell of a batch step, whose script is the job's stdin. */
+const SNIPPET_LAUNCHER_PATTERN = /^exec .*sh'.* \/dev\/fd\/3 3<&0 .*$/;
 const POWERSHELL_SCRIPT_PATTERN = /^\$jobScript = '([^']*(?:''[^']*)*)'/;
 
 function decodePrintfFormat(format: string): Buffer {
@@ -77,9 +79,12 @@ export class ScriptResponder {
   /** A session's request has no stdin function, and its start marker was sent before. */
   private async runJob(match: RegExpExecArray): Promise<void> {
     const [header, quotedScript, stdinFunction] = match;
-    const script = quotedScript.replaceAll("'\\''", "'");
+    const jobScript = quotedScript.replaceAll("'\\''", "'");
     const stdinFormats = [...(stdinFunction ?? '').matchAll(/'([^']*)'/g)];
-    const stdin = Buffer.concat(stdinFormats.map(([, format]) => decodePrintfFormat(format)));
+    const jobStdin = Buffer.concat(stdinFormats.map(([, format]) => decodePrintfFormat(format)));
+    const isSnippet = SNIPPET_LAUNCHER_PATTERN.test(jobScript);
+    const script = isSnippet ? jobStdin.toString().trimEnd() : jobScript;
+    const stdin = isSnippet ? undefined : jobStdin;
     const hasSudoRelay = match.input.includes('SUDO_ASKPASS', header.length);
     if (stdinFunction) {
       this.sendMarker('start');

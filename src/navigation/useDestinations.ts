@@ -21,10 +21,10 @@ export interface Destination {
 export function useDestinations(location: AppLocation): Destination[] {
   const navigation = useAppNavigation();
   const { shell } = useUiStores();
-  const { servers, sshKeys } = useServices();
+  const { servers, snippets, sshKeys } = useServices();
   const destinations = [
     { name: 'Servers', icon: Server, itemCount: useRecords(servers).length },
-    { name: 'Snippets', icon: Braces, itemCount: 0 },
+    { name: 'Snippets', icon: Braces, itemCount: useRecords(snippets).length },
     { name: 'Keys', icon: KeyRound, itemCount: useRecords(sshKeys).length },
     { name: 'Settings', icon: Settings, itemCount: 0 },
   ] as const;

@@ -67,7 +67,7 @@ export async function createAppServices(platform: PlatformServices): Promise<App
     ...(await createEditorServices(base)),
     ...(await createMetricServices(base)),
     ...(await createDiagnoseServices({ ...base, ...ai, ...containers })),
-    ...(await createSnippetServices({ ...base, ...ai })),
+    ...(await createSnippetServices(base)),
     ...(await createCrashReportServices(core)),
     ...(await createLockServices(base)),
   };

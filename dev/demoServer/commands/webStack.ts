@@ -1,5 +1,8 @@
+import type { DemoMachine } from '../DemoMachine';
+import { SHOP_SITE_PATH } from '../files/nginxFiles';
+import { FileSystemError } from '../UserFileSystem';
 import { colorText, createFailure, joinLines } from './programHelpers';
-import type { DemoProcess, DemoPrograms } from './types';
+import type { DemoOutput, DemoProcess, DemoPrograms } from './types';
 
 const FIREWALL_STATUS = `Status: active
 Logging: on (low)
@@ -16,6 +19,9 @@ const NGINX_TEST_OUTPUT = `nginx: the configuration file /etc/nginx/nginx.conf s
 nginx: configuration file /etc/nginx/nginx.conf test is successful
 `;
 
+const NGINX_TEST_FAILURE = `nginx: [emerg] unknown directive "proxy_read_timout" in ${SHOP_SITE_PATH}:6
+nginx: configuration file /etc/nginx/nginx.conf test failed`;
+
 function runGit(args: string[], process: DemoProcess): string {
   if (!args.includes('pull')) {
     return 'On branch main\nnothing to commit, working tree clean\n';
@@ -31,10 +37,25 @@ function runGit(args: string[], process: DemoProcess): string {
   ]);
 }
 
-export function createWebStackPrograms(): DemoPrograms {
+function hasMisspelledDirective(machine: DemoMachine): boolean {
+  try {
+    return machine.readTextFile(SHOP_SITE_PATH).includes('proxy_read_timout');
+  } catch (error) {
+    if (error instanceof FileSystemError) {
+      return false;
+    }
+    throw error;
+  }
+}
+
+function testNginxConfig(machine: DemoMachine): DemoOutput {
+  return hasMisspelledDirective(machine) ? createFailure(NGINX_TEST_FAILURE) : NGINX_TEST_OUTPUT;
+}
+
+export function createWebStackPrograms(machine: DemoMachine): DemoPrograms {
   return {
     git: runGit,
-    nginx: () => NGINX_TEST_OUTPUT,
+    nginx: () => testNginxConfig(machine),
     ufw: (_, { username }) =>
       username === 'root'
         ? FIREWALL_STATUS

@@ -40,6 +40,19 @@ http {
 }
 `;
 
+export const SHOP_SITE_PATH = '/etc/nginx/sites-enabled/shop.conf';
+
+/** Its misspelled directive makes `nginx -t` fail on web-02. */
+const BROKEN_SHOP_SITE = `server {
+  listen 8443 ssl;
+
+  location / {
+    proxy_pass http://127.0.0.1:8080;
+    proxy_read_timout 30s;
+  }
+}
+`;
+
 const TLS_CONFIG = `ssl_certificate /etc/letsencrypt/live/shop.example.com/fullchain.pem;
 ssl_certificate_key /etc/letsencrypt/live/shop.example.com/privkey.pem;
 ssl_protocols TLSv1.2 TLSv1.3;
@@ -127,6 +140,9 @@ export function addNginxFiles(machine: DemoMachine): void {
   machine.addDirectory('/etc/nginx/sites-available', siteDirectory);
   machine.addDirectory('/etc/nginx/sites-enabled', siteDirectory);
   machine.addFile('/etc/nginx/sites-available/redirect.conf', REDIRECT_SITE, { owner });
+  if (machine.host.name === 'web-02') {
+    machine.addFile(SHOP_SITE_PATH, BROKEN_SHOP_SITE, { owner });
+  }
   // The second link is broken on purpose.
   for (const name of ['redirect.conf', 'staging.conf']) {
     machine.addSymlink(`/etc/nginx/sites-enabled/${name}`, `../sites-available/${name}`, { owner });

@@ -1,4 +1,3 @@
-// The only module that imports unbash, whose API changes between releases.
 import { forEachChild, parse } from 'unbash';
 import type {
   Assignment,

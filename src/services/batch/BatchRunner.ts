@@ -1,0 +1,201 @@
+import pLimit from 'p-limit';
+import type {
+  BatchItem,
+  BatchPlan,
+  BatchResult,
+  BatchRun,
+  BatchTarget,
+} from '../../types/batchRun';
+import { AppError, hasErrorCode } from '../../utils/errors/AppError';
+import { describeError } from '../../utils/errors/describeError';
+import type { CoreServices } from '../createCoreServices';
+import type { RemoteServices } from '../remote/createRemoteServices';
+import type { SshServices } from '../ssh/createSshServices';
+import type { ServerConnection } from '../ssh/ServerConnection';
+import type { BatchHistory } from './BatchHistory';
+import {
+  isUnfinished,
+  ITEM_TIMEOUT_MS,
+  listItems,
+  mapResults,
+  MAX_CONCURRENT_SERVERS,
+} from './batchRuns';
+import { LiveOutputs } from './LiveOutputs';
+import { runStep } from './runStep';
+
+type RunnerServices = Pick<
+  CoreServices & SshServices & RemoteServices,
+  'platform' | 'servers' | 'connections' | 'remote'
+>;
+
+function describeFailure(error: unknown, signal: AbortSignal): Partial<BatchResult> {
+  if (signal.aborted) {
+    return { status: 'stopped' };
+  }
+  const code = error instanceof AppError ? error.code : 'unexpected';
+  return { status: 'failed', error: { code, ...describeError(error) } };
+}
+
+/** Runs one batch at a time, whatever screen is open, and publishes its progress in the history. */
+export class BatchRunner {
+  readonly liveOutputs = new LiveOutputs();
+  private activeRunController: AbortController | null = null;
+
+  constructor(
+    private readonly services: RunnerServices,
+    private readonly history: BatchHistory,
+    private readonly itemTimeoutMs: number = ITEM_TIMEOUT_MS,
+  ) {}
+
+  /** Resolves the ID of the run as soon as it has started. */
+  async startRun(plan: BatchPlan): Promise<string> {
+    if (this.activeRunController) {
+      throw new AppError('batchAlreadyRunning', 'another batch run is active');
+    }
+    const controller = new AbortController();
+    const run = this.createRun(plan);
+    this.activeRunController = controller;
+    try {
+      await this.history.addRun(run);
+    } catch (error) {
+      this.activeRunController = null;
+      throw error;
+    }
+    this.liveOutputs.clearOutputs();
+    void this.executeRun(run, controller.signal);
+    return run.id;
+  }
+
+  /** Ends the remote processes, closes open prompts and starts nothing more. */
+  stopRun(): void {
+    this.activeRunController?.abort();
+  }
+
+  /** Resolves the output of a result of any run, as far as it has arrived. */
+  async readOutput(resultId: string): Promise<string> {
+    return (
+      this.liveOutputs.store.getState().outputsById[resultId] ?? this.history.loadOutput(resultId)
+    );
+  }
+
+  private createRun({ steps, targets, skipsAfterFailure }: BatchPlan): BatchRun {
+    const { crypto, clock } = this.services.platform;
+    const createResult = (snippetId: string): BatchResult => ({
+      id: crypto.randomUUID(),
+      snippetId,
+      status: 'pending',
+      exitCode: null,
+      startedAt: null,
+      durationMs: null,
+      error: null,
+    });
+    return {
+      id: crypto.randomUUID(),
+      startedAt: clock.getTime(),
+      status: 'running',
+      skipsAfterFailure,
+      steps,
+      targets: targets.map(({ snippetIds, ...target }) => ({
+        ...target,
+        results: snippetIds.map(createResult),
+      })),
+    };
+  }
+
+  private async executeRun(run: BatchRun, signal: AbortSignal): Promise<void> {
+    const endBackgroundTask = this.services.platform.backgroundTask.beginTask('Batch run');
+    await pLimit(MAX_CONCURRENT_SERVERS).map(run.targets, target =>
+      this.runTarget(run, target, signal),
+    );
+    this.activeRunController = null;
+    this.history.updateRun(run.id, currentRun => ({
+      ...currentRun,
+      status: signal.aborted ? 'stopped' : 'finished',
+    }));
+    endBackgroundTask();
+  }
+
+  /** Never rejects: a failure becomes the status of the target's results. */
+  private async runTarget(run: BatchRun, target: BatchTarget, signal: AbortSignal): Promise<void> {
+    try {
+      if (!signal.aborted) {
+        this.updateResults(run, [target.results[0]], { status: 'connecting' });
+        const lease = await this.services.connections.acquireConnection(target.serverId, {
+          canPrompt: true,
+          signal,
+        });
+        await this.runItems(run, target, lease.connection, signal).finally(() => lease.release());
+      }
+      this.updateResults(run, target.results, { status: signal.aborted ? 'stopped' : 'skipped' });
+    } catch (error) {
+      this.updateResults(run, target.results, describeFailure(error, signal));
+    }
+  }
+
+  private async runItems(
+    run: BatchRun,
+    target: BatchTarget,
+    connection: ServerConnection,
+    signal: AbortSignal,
+  ): Promise<void> {
+    for (const item of listItems({ steps: run.steps, targets: [target] })) {
+      if (signal.aborted || !(await this.runItem(run, item, connection, signal))) {
+        return;
+      }
+    }
+  }
+
+  /** Resolves whether the next item may run on this server. */
+  private async runItem(
+    run: BatchRun,
+    { target, step, result }: BatchItem,
+    connection: ServerConnection,
+    signal: AbortSignal,
+  ): Promise<boolean> {
+    const {
+      platform: { clock },
+      servers,
+      remote,
+    } = this.services;
+    const osFamily = servers.findRecord(target.serverId)?.osFamily ?? 'linux';
+    const appendOutput = (text: string): void => this.liveOutputs.appendText(result.id, text);
+    const startTime = clock.getMonotonicTime();
+    const finishItem = (outcome: Partial<BatchResult>): void => {
+      this.history.saveOutput(run.id, result.id, this.liveOutputs.finishOutput(result.id));
+      this.updateResults(run, [result], {
+        ...outcome,
+        durationMs: clock.getMonotonicTime() - startTime,
+      });
+    };
+
+    this.updateResults(run, [result], { status: 'running', startedAt: clock.getTime() });
+    try {
+      const { exitCode } = await runStep(remote, connection, step, osFamily, {
+        signal,
+        timeoutMs: this.itemTimeoutMs,
+        maxOutputBytes: 0,
+        onStdout: appendOutput,
+        onStderr: appendOutput,
+      });
+      finishItem({ status: exitCode === 0 ? 'ok' : 'failed', exitCode });
+      return exitCode === 0 || !run.skipsAfterFailure;
+    } catch (error) {
+      finishItem(describeFailure(error, signal));
+      return !run.skipsAfterFailure && !hasErrorCode(error, 'connectionLost');
+    }
+  }
+
+  /** A result that has finished never changes again. */
+  private updateResults(
+    run: BatchRun,
+    results: BatchResult[],
+    changes: Partial<BatchResult>,
+  ): void {
+    const ids = new Set(results.map(result => result.id));
+    this.history.updateRun(run.id, currentRun =>
+      mapResults(currentRun, result =>
+        ids.has(result.id) && isUnfinished(result) ? { ...result, ...changes } : result,
+      ),
+    );
+  }
+}
