@@ -1,19 +1,43 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
-import { Fragment, useRef, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { Fragment, useId, useRef, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Defs, LinearGradient, Rect, Stop, Svg } from 'react-native-svg';
 import { AppText, Icon, IconButton, Row, Touchable } from '../../components/ui';
 import { formatFileName } from '../../services/files/fileNames';
 import { getBaseName, listAncestorPaths, ROOT_PATH } from '../../services/files/remotePath';
-import { spacing, TOUCH_TARGET } from '../../theme';
+import { spacing, TOUCH_TARGET, useTheme, type ColorName } from '../../theme';
+
+const FADE_WIDTH = 32;
+
+/** Shows that the path continues to the left. */
+function LeadingFade({ background }: { background: ColorName }): ReactNode {
+  const color = useTheme().colors[background];
+  const gradientId = useId();
+  return (
+    <View aria-hidden style={styles.fade}>
+      <Svg width={FADE_WIDTH} height={TOUCH_TARGET}>
+        <Defs>
+          <LinearGradient id={gradientId}>
+            <Stop offset={0} stopColor={color} />
+            <Stop offset={1} stopColor={color} stopOpacity={0} />
+          </LinearGradient>
+        </Defs>
+        <Rect width={FADE_WIDTH} height={TOUCH_TARGET} fill={`url(#${gradientId})`} />
+      </Svg>
+    </View>
+  );
+}
 
 interface Props {
+  background: ColorName;
   path: string;
   onOpen(path: string): void;
 }
 
 /** The root stays in place, and a long path scrolls to its last directory. */
-export function Breadcrumbs({ path, onOpen }: Props): ReactNode {
+export function Breadcrumbs({ background, path, onOpen }: Props): ReactNode {
+  const [isScrolled, setIsScrolled] = useState(false);
   const scrollView = useRef<ScrollView>(null);
   const scrollToEnd = (): void => scrollView.current?.scrollToEnd({ animated: false });
   return (
@@ -30,6 +54,8 @@ export function Breadcrumbs({ path, onOpen }: Props): ReactNode {
         keyboardShouldPersistTaps="handled"
         onContentSizeChange={scrollToEnd}
         onLayout={scrollToEnd}
+        onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.x > 0)}
+        scrollEventThrottle={16}
         contentContainerStyle={styles.segments}
       >
         {listAncestorPaths(path)
@@ -57,12 +83,14 @@ export function Breadcrumbs({ path, onOpen }: Props): ReactNode {
             );
           })}
       </ScrollView>
+      {isScrolled && <LeadingFade background={background} />}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   breadcrumbs: { flex: 1 },
+  fade: { position: 'absolute', left: TOUCH_TARGET, pointerEvents: 'none' },
   segments: { alignItems: 'center' },
   segment: {
     minWidth: TOUCH_TARGET,

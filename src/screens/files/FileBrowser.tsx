@@ -80,6 +80,7 @@ export function FileBrowser({ serverId }: { serverId: string }): ReactNode {
           {view.visibleEntries.length > 0 ? (
             <FileList
               key={listing.path}
+              isComplete={listing.status === 'loaded'}
               files={files}
               columns={columns}
               view={view}

@@ -62,6 +62,7 @@ export function FileToolbar({ files, listing, view, actions, isWide }: Props): R
   return (
     <Row gap={isWide ? spacing.sm : 0} style={isWide ? styles.wideToolbar : styles.toolbar}>
       <Breadcrumbs
+        background="screenBackground"
         path={listing.path ?? ROOT_PATH}
         onOpen={path => files.browser.openDirectory(path)}
       />

@@ -121,12 +121,16 @@ export function useEntryActions(
       icon: Share,
       onSelect: () => files.downloadEntries([entry], 'share'),
     };
+    const [moveItem, permissionsItem, downloadItem, deleteItem] = listBatchActions([entry]);
+    const hasContent = targetKind !== 'special' && targetKind !== 'missing';
     return [
       { label: 'Select', icon: CircleCheck, onSelect: () => view.toggleEntry(entry) },
-      ...listPathActions(entry.path, targetKind === 'directory'),
-      ...(targetKind === 'file' || targetKind === 'directory' ? [shareItem] : []),
+      ...(hasContent ? [downloadItem, shareItem] : []),
       { label: 'Rename', icon: Pencil, onSelect: () => requestRename(entry) },
-      ...listBatchActions([entry]),
+      moveItem,
+      permissionsItem,
+      ...listPathActions(entry.path, targetKind === 'directory'),
+      deleteItem,
     ];
   }
 

@@ -14,6 +14,8 @@ export interface ListingView {
   showsHiddenFiles: boolean;
   toggleHiddenFiles(): void;
   visibleEntries: readonly FileEntry[];
+  /** The directory that was open before this one. */
+  previousPath: string | null;
   /** Null outside selection mode. */
   selectedNames: ReadonlySet<string> | null;
   /** Only visible entries, so that no action reaches one that the filter hides. */
@@ -31,9 +33,9 @@ export function useListingView({ path, entries }: Listing): ListingView {
   const showsHiddenFiles = useStore(fileSettings.store, settings => settings.showsHiddenFiles);
   const [filterText, setFilterText] = useState<string | null>(null);
   const [selectedNames, setSelectedNames] = useState<ReadonlySet<string> | null>(null);
-  const [viewPath, setViewPath] = useState(path);
-  if (viewPath !== path) {
-    setViewPath(path);
+  const [paths, setPaths] = useState({ current: path, previous: path });
+  if (paths.current !== path) {
+    setPaths({ current: path, previous: paths.current });
     setFilterText(null);
     setSelectedNames(null);
   }
@@ -69,6 +71,7 @@ export function useListingView({ path, entries }: Listing): ListingView {
     toggleHiddenFiles: () =>
       fileSettings.updateValues({ showsHiddenFiles: !showsHiddenFiles }).catch(dialogs.showError),
     visibleEntries,
+    previousPath: paths.previous,
     selectedNames,
     selectedEntries,
     toggleEntry,

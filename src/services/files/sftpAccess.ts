@@ -1,4 +1,4 @@
-import type { SftpAttributes, SftpClient, SftpHandle } from '../../types/sftp';
+import type { SftpClient, SftpHandle } from '../../types/sftp';
 import { hasErrorCode } from '../../utils/errors/AppError';
 
 /** The SFTP client of one server. It never starts a login. */

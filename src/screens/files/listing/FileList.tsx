@@ -1,9 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { RefreshControl } from 'react-native';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import type { FileEntry } from '../../../services/files/listing/fileEntry';
+import { isWithinDirectory } from '../../../services/files/remotePath';
 import type { ServerFiles } from '../../../services/files/ServerFiles';
 import { useTheme } from '../../../theme';
 import type { EntryActions } from '../useEntryActions';
@@ -26,22 +27,52 @@ interface Props {
   columns: Column[];
   view: ListingView;
   actions: EntryActions;
+  isComplete: boolean;
 }
 
-export function FileList(props: Props): ReactNode {
+export function FileList({ view, isComplete, ...rowProps }: Props): ReactNode {
   const { colors } = useTheme();
   const currentTime = useCurrentTime(DATE_REFRESH_INTERVAL_MS);
   const [{ sortField, isDescending }] = useSortOrder();
   const [refreshListing, isRefreshing] = useAsyncAction(() =>
-    props.files.browser.refreshDirectory(),
+    rowProps.files.browser.refreshDirectory(),
   );
+  const list = useRef<FlashListRef<FileEntry>>(null);
+  const [hasLayout, setHasLayout] = useState(false);
+
+  const scrollToPreviousDirectory = useEffectEvent(() => {
+    const { previousPath, visibleEntries } = view;
+    const index = visibleEntries.findIndex(
+      entry => entry.kind !== 'file' && previousPath && isWithinDirectory(previousPath, entry.path),
+    );
+    if (index >= 0 && list.current && index > list.current.computeVisibleIndices().endIndex) {
+      list.current.scrollToIndex({ index, viewPosition: 0.5, animated: false });
+    }
+  });
+  useEffect(() => {
+    if (isComplete && hasLayout) {
+      scrollToPreviousDirectory();
+    }
+  }, [hasLayout, isComplete]);
+
   return (
     <FlashList
+      ref={list}
+      onLoad={() => setHasLayout(true)}
       // A new order starts at the top.
       key={`${sortField} ${isDescending}`}
-      data={props.view.visibleEntries}
+      data={view.visibleEntries}
       keyExtractor={getEntryKey}
-      renderItem={({ item }) => <FileRow entry={item} currentTime={currentTime} {...props} />}
+      renderItem={({ item }) => (
+        <FileRow
+          entry={item}
+          currentTime={currentTime}
+          isSelecting={view.selectedNames !== null}
+          isSelected={view.selectedNames?.has(item.name) ?? false}
+          onToggle={view.toggleEntry}
+          {...rowProps}
+        />
+      )}
       maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

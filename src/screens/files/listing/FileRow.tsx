@@ -10,7 +10,6 @@ import type { ServerFiles } from '../../../services/files/ServerFiles';
 import { createThemedStyles, spacing, TOUCH_TARGET } from '../../../theme';
 import { formatDateTime } from '../../../utils/format';
 import type { EntryActions } from '../useEntryActions';
-import type { ListingView } from '../useListingView';
 import { SIZE_COLUMN_GAP, type Column } from './columns';
 import { describeContent, getIconType } from './describeEntry';
 import { useLinkTarget } from './useLinkTarget';
@@ -19,19 +18,28 @@ interface Props {
   files: ServerFiles;
   entry: FileEntry;
   columns: Column[];
-  view: ListingView;
   actions: EntryActions;
   currentTime: number;
+  isSelecting: boolean;
+  isSelected: boolean;
+  onToggle(entry: FileEntry): void;
 }
 
 /** A table row, or two lines where no column fits. */
-export function FileRow({ files, entry, columns, view, actions, currentTime }: Props): ReactNode {
+export function FileRow({
+  files,
+  entry,
+  columns,
+  actions,
+  currentTime,
+  isSelecting,
+  isSelected,
+  onToggle,
+}: Props): ReactNode {
   const styles = useStyles();
   const dialogs = useDialogs();
   const target = useLinkTarget(files, entry);
   const isTable = columns.length > 0;
-  const isSelecting = view.selectedNames !== null;
-  const isSelected = view.selectedNames?.has(entry.name) ?? false;
   const name = formatFileName(entry.name);
   const content = describeContent(entry, target);
   const date = formatDateTime(entry.modifiedAt, currentTime);
@@ -51,14 +59,14 @@ export function FileRow({ files, entry, columns, view, actions, currentTime }: P
         <Checkbox
           isChecked={isSelected}
           accessibilityLabel={`Select ${name}`}
-          onPress={() => view.toggleEntry(entry)}
+          onPress={() => onToggle(entry)}
         />
       ) : (
         <View style={styles.inset} />
       )}
       <Touchable
         aria-label={`${name}, ${content}, ${date}`}
-        onPress={() => (isSelecting ? view.toggleEntry(entry) : actions.openEntry(entry))}
+        onPress={() => (isSelecting ? onToggle(entry) : actions.openEntry(entry))}
         onLongPress={showMenu}
         style={[styles.content, !isTable && styles.twoLineContent]}
       >
@@ -72,7 +80,7 @@ export function FileRow({ files, entry, columns, view, actions, currentTime }: P
             {name}
             {isTable && target && (
               <AppText variant="detail" color={detailColor}>
-                {`   ${content}`}
+                &ensp;{content}
               </AppText>
             )}
           </AppText>

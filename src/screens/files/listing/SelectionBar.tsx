@@ -55,10 +55,9 @@ export function SelectionBar({ view, actions, isWide }: Props): ReactNode {
         <AppText variant="bodyStrong" numberOfLines={1} style={styles.count}>
           {`${selectedEntries.length.toLocaleString('en')} of ${visibleEntries.length.toLocaleString('en')} selected`}
           {totalBytes > 0 && (
-            <AppText
-              variant="detail"
-              color="foregroundTertiary"
-            >{`  ${formatBytes(totalBytes)}`}</AppText>
+            <AppText variant="detail" color="foregroundTertiary">
+              &ensp;{formatBytes(totalBytes)}
+            </AppText>
           )}
         </AppText>
         <Button

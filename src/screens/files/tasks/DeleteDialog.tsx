@@ -24,6 +24,7 @@ import { useTaskData } from './useTaskData';
 
 /** More names would push the buttons off a small phone. */
 const MAX_LISTED_NAME_COUNT = 4;
+const NO_BREAK_SPACE = '\u00a0';
 
 function describeDeletion({ countsByKind, totalBytes }: TreeSummary, serverName: string): string {
   const counts = {
@@ -36,7 +37,8 @@ function describeDeletion({ countsByKind, totalBytes }: TreeSummary, serverName:
     .map(([noun, count]) => formatCount(count, noun))
     .join(', ')
     .replace(/, (?!.*, )/, ' and ');
-  const sizeText = totalBytes > 0 ? ` (${formatBytes(totalBytes)})` : '';
+  const sizeText =
+    totalBytes > 0 ? ` (${formatBytes(totalBytes).replace(' ', NO_BREAK_SPACE)})` : '';
   const linkText = counts.link > 0 ? ' What a link points to stays.' : '';
   return `This removes ${countText}${sizeText} from ${serverName}, and can’t be undone.${linkText}`;
 }

@@ -151,7 +151,11 @@ export function MoveSheet({ files, entries, onFinish, onClose }: FileTaskProps):
       }
     >
       <Row style={styles.toolbar}>
-        <Breadcrumbs path={directory} onOpen={path => browser.openDirectory(path)} />
+        <Breadcrumbs
+          background="navigationBackground"
+          path={directory}
+          onOpen={path => browser.openDirectory(path)}
+        />
         <IconButton
           icon={FolderPlus}
           accessibilityLabel="New folder"

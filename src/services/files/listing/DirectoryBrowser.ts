@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import type { SftpClient } from '../../../types/sftp';
 import { hasErrorCode } from '../../../utils/errors/AppError';
 import { assertNotAborted } from '../concurrency';
 import type { SortOrder } from '../fileSettings';
@@ -7,8 +8,8 @@ import { mergeEntries, sortEntries } from './entryOrder';
 import type { FileEntry } from './fileEntry';
 import { readDirectory } from './readDirectory';
 
-/** Each update of a long listing merges and lays out all of its rows again. */
-const UPDATE_INTERVAL_MS = 300;
+/** Each update merges and lays out all rows again, so the pause before it grows with their number. */
+const UPDATE_DELAY_PER_ENTRY_MS = 0.25;
 /** Lets one refresh cover the many uploads that finish within it. */
 const REFRESH_DELAY_MS = 300;
 /** About 600 KB of traffic. */
@@ -114,30 +115,38 @@ export class DirectoryBrowser {
     assertNotAborted(signal);
     this.store.setState({ path });
 
+    const isRefresh = this.store.getState().status === 'loaded';
+    await (isRefresh
+      ? this.replaceEntries(sftp, path, signal)
+      : this.streamEntries(sftp, path, signal));
+  }
+
+  private async replaceEntries(sftp: SftpClient, path: string, signal: AbortSignal): Promise<void> {
+    const entries: FileEntry[] = [];
+    await readDirectory(sftp, path, signal, newEntries => entries.push(...newEntries));
+    assertNotAborted(signal);
+    this.store.setState({ entries: sortEntries(entries, this.getOrder()) });
+  }
+
+  private async streamEntries(sftp: SftpClient, path: string, signal: AbortSignal): Promise<void> {
     const pendingEntries: FileEntry[] = [];
-    let entries: FileEntry[] = [];
-    let updatedAt = 0;
-    let order = this.getOrder();
-    const mergePendingEntries = (): void => {
-      if (order !== this.getOrder()) {
-        order = this.getOrder();
-        entries = sortEntries(entries, order);
+    let updateTimer: ReturnType<typeof setTimeout> | undefined;
+    const publishEntries = (status: Listing['status']): void => {
+      updateTimer = undefined;
+      if (!signal.aborted) {
+        this.store.setState(({ entries }) => ({
+          status,
+          entries: mergeEntries(entries, pendingEntries.splice(0), this.getOrder()),
+        }));
       }
-      entries = mergeEntries(entries, pendingEntries.splice(0), order);
-      updatedAt = Date.now();
     };
 
     await readDirectory(sftp, path, signal, newEntries => {
       pendingEntries.push(...newEntries);
-      if (Date.now() - updatedAt >= UPDATE_INTERVAL_MS) {
-        mergePendingEntries();
-        if (this.store.getState().status === 'loading') {
-          this.store.setState({ entries });
-        }
-      }
-    });
-    assertNotAborted(signal);
-    mergePendingEntries();
-    this.store.setState({ entries, status: 'loaded' });
+      // The pause starts after the last update has rendered, so rendering cannot starve the read.
+      const delayMs = this.store.getState().entries.length * UPDATE_DELAY_PER_ENTRY_MS;
+      updateTimer ??= setTimeout(() => publishEntries('loading'), delayMs);
+    }).finally(() => clearTimeout(updateTimer));
+    publishEntries('loaded');
   }
 }

@@ -1,6 +1,5 @@
 import type { SftpClient } from '../../../types/sftp';
 import { AppError, hasErrorCode } from '../../../utils/errors/AppError';
-import { describeError } from '../../../utils/errors/describeError';
 import { formatCount } from '../../../utils/format';
 import { assertNotAborted, runInParallel } from '../concurrency';
 import { getFileKind } from '../fileMode';
@@ -69,12 +68,17 @@ export async function deleteTree(
 
   if (failures.length > 0) {
     const [{ path, error }] = failures;
-    const detail = `${formatCount(failures.length, 'item')} stayed. ${describeError(error).title}: ${formatDisplayPath(path)}`;
-    throw deletedCount === 0
-      ? error
-      : new AppError('deletionIncomplete', `${failures.length} entries were not deleted`, {
-          detail,
-          cause: error,
-        });
+    const isDenied = hasErrorCode(error, 'permissionDenied');
+    if (isDenied && deletedCount === 0) {
+      throw error;
+    }
+    const reason = isDenied
+      ? 'can’t be deleted by your account'
+      : 'is in use, read-only or not empty';
+    const detail = `${formatCount(failures.length, 'item')} stayed. ${formatDisplayPath(path)} ${reason}.`;
+    throw new AppError('deletionIncomplete', `${failures.length} entries were not deleted`, {
+      detail,
+      cause: error,
+    });
   }
 }

@@ -19,7 +19,10 @@ export const FILE_ERROR_MESSAGES = {
     title: 'Too many items',
     message: 'Rackside handles up to 200,000 items at once. Use the terminal for this one.',
   },
-  deletionIncomplete: { title: 'Some items weren’t deleted', message: 'The rest are gone.' },
+  deletionIncomplete: {
+    title: 'Some items weren’t deleted',
+    message: 'Everything else is gone, but',
+  },
   notDownloadable: {
     title: 'Can’t be downloaded',
     message: 'Devices, pipes, sockets, /proc and /sys have no fixed content.',
