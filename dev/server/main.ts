@@ -1,20 +1,15 @@
-import { BUNDLE_PATH } from './previewPage';
 import { startPreviewServer } from './startPreviewServer';
 
 /** Fixed, because the browser stores the preview's data by origin. */
 const DEFAULT_PORT = 8080;
 
 async function runPreview(): Promise<void> {
+  console.log('Building the preview. The first build takes about a minute.');
   const url = await startPreviewServer({
     port: Number(process.env.PORT ?? DEFAULT_PORT),
     bundlerUrl: process.env.RACKSIDE_BUNDLER_URL,
+    buildsOnce: process.argv.includes('--build-once'),
   });
-  console.log('Building the preview. The first build takes about a minute.');
-  const response = await fetch(url + BUNDLE_PATH);
-  const body = await response.text();
-  if (!response.ok) {
-    throw new Error(`Metro could not build the preview: ${JSON.parse(body).message}`);
-  }
   console.log(`Rackside is ready at ${url}`);
 }
 

@@ -9,7 +9,7 @@ import { WebSocketServer } from 'ws';
 import { BRIDGE_PATH, DEMO_PROVIDER_PATH } from '../bridge/hostServices';
 import { startDemoProvider } from '../demoProvider/startDemoProvider';
 import { BridgeServer } from './bridgeServer';
-import { findStaticFile, renderPreviewPage } from './previewPage';
+import { BUNDLE_PATH, findStaticFile, renderPreviewPage } from './previewPage';
 
 const LOOPBACK_ADDRESS = '127.0.0.1';
 
@@ -18,11 +18,13 @@ interface PreviewOptions {
   port: number;
   /** The URL of a running preview whose Metro is used instead of starting another. */
   bundlerUrl?: string;
+  /** Serves the first build for the whole run, instead of rebuilding at each page load. */
+  buildsOnce: boolean;
 }
 
-async function startMetro(): Promise<http.RequestListener> {
+async function startMetro(watch: boolean): Promise<http.RequestListener> {
   const config = await loadConfig({ config: path.join(__dirname, 'metro.config.js') });
-  const { metroServer } = await createConnectMiddleware(config, { watch: !process.env.CI });
+  const { metroServer } = await createConnectMiddleware(config, { watch });
   return (request, response) =>
     metroServer.processRequest(request, response, () => response.writeHead(404).end());
 }
@@ -51,13 +53,27 @@ function hasLoopbackHost({ headers }: http.IncomingMessage): boolean {
   return /^(127\.0\.0\.1|localhost):\d+$/.test(headers.host ?? '');
 }
 
-/** Starts the preview on loopback, and resolves its URL. */
-export async function startPreviewServer({ port, bundlerUrl }: PreviewOptions): Promise<string> {
+async function fetchBundle(previewUrl: string): Promise<Buffer> {
+  const response = await fetch(previewUrl + BUNDLE_PATH);
+  if (!response.ok) {
+    throw new Error(`Metro could not build the preview: ${(await response.json()).message}`);
+  }
+  return Buffer.from(await response.arrayBuffer());
+}
+
+/** Starts the preview on loopback, and resolves its URL after the first build. */
+export async function startPreviewServer({
+  port,
+  bundlerUrl,
+  buildsOnce,
+}: PreviewOptions): Promise<string> {
   const bridgeToken = randomUUID();
   const demoProvider = await startDemoProvider();
   const handleBundlerRequest: http.RequestListener = bundlerUrl
     ? (request, response) => forwardRequest(bundlerUrl + request.url, request, response)
-    : await startMetro();
+    : await startMetro(!buildsOnce);
+
+  let cachedBundle: Buffer | null = null;
 
   const server = http.createServer((request, response) => {
     const requestUrl = request.url ?? '/';
@@ -68,6 +84,8 @@ export async function startPreviewServer({ port, bundlerUrl }: PreviewOptions): 
     } else if (urlPath === '/') {
       response.writeHead(200, { 'content-type': 'text/html', 'x-frame-options': 'DENY' });
       response.end(renderPreviewPage(bridgeToken));
+    } else if (requestUrl === BUNDLE_PATH && cachedBundle) {
+      response.writeHead(200, { 'content-type': 'text/javascript' }).end(cachedBundle);
     } else if (staticFile) {
       response.writeHead(200, { 'content-type': staticFile.contentType });
       fs.createReadStream(staticFile.filePath).pipe(response);
@@ -93,5 +111,8 @@ export async function startPreviewServer({ port, bundlerUrl }: PreviewOptions): 
     bridge.acceptSocket(socket),
   );
 
-  return `http://${LOOPBACK_ADDRESS}:${(server.address() as AddressInfo).port}`;
+  const url = `http://${LOOPBACK_ADDRESS}:${(server.address() as AddressInfo).port}`;
+  const firstBundle = await fetchBundle(url);
+  cachedBundle = buildsOnce ? firstBundle : null;
+  return url;
 }

@@ -4,11 +4,15 @@ import readline from 'node:readline';
 
 /** Playwright's global setup: runs what `npm run dev` runs, on a free port. */
 export default async function startPreview() {
-  const preview = spawn(process.execPath, ['--import', 'tsx', 'dev/server/main.ts'], {
-    cwd: path.join(__dirname, '../../..'),
-    env: { ...process.env, PORT: '0' },
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
+  const preview = spawn(
+    process.execPath,
+    ['--import', 'tsx', 'dev/server/main.ts', '--build-once'],
+    {
+      cwd: path.join(__dirname, '../../..'),
+      env: { ...process.env, PORT: '0' },
+      stdio: ['ignore', 'pipe', 'inherit'],
+    },
+  );
   process.on('exit', () => preview.kill());
   for await (const line of readline.createInterface(preview.stdout)) {
     const url = /ready at (\S+)/.exec(line)?.[1];
