@@ -39,6 +39,7 @@ test.each([
   ['defaults', 'Host a'],
   ['several names on one line', 'Host a b\n Port 2200'],
   ['wildcards', 'Host web-1 web-10 db\nHost web-?\n Port 1\nHost web-*\n Port 2\n User www'],
+  ['several stars', 'Host eu-db-1-a eu-1-db-a\nHost e*db*1*a\n Port 1'],
   ['dots in a pattern', 'Host a.b axb\nHost a.*\n Port 1'],
   ['negation', 'Host a b\nHost * !b\n User other'],
   ['a negation without another pattern', 'Host a b\nHost !b\n User other'],

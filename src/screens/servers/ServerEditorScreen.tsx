@@ -5,6 +5,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { EditorTitleBar } from '../../navigation/EditorTitleBar';
 import type { ScreenProps } from '../../navigation/routes';
+import { AppError } from '../../utils/errors/AppError';
 import { ConnectionSection } from './editor/ConnectionSection';
 import { ConnectionTestSection } from './editor/ConnectionTestSection';
 import { SignInSection } from './editor/SignInSection';
@@ -24,7 +25,11 @@ export function ServerEditorScreen({ route }: ScreenProps<'ServerEditor'>): Reac
 
   const [handleSave, isSaving] = useAsyncAction(async () => {
     const server = await editor.buildServer();
-    if (server && (await saveServer(server))) {
+    if (!server) {
+      // The invalid field may be scrolled out of view, and a select cannot take the focus.
+      throw new AppError('serverFormInvalid', 'the server form has invalid fields');
+    }
+    if (await saveServer(server)) {
       closeScreen();
     }
   });

@@ -87,6 +87,17 @@ test('keeps the rate limit while the network keeps changing', async () => {
   expect(checkReachability).toHaveBeenCalledTimes(MAX_ANSWERED_PROBES);
 });
 
+test('repeats a probe during which the network changed', async () => {
+  checkReachability.mockImplementationOnce(async () => {
+    services.platform.network.setState({ isWifi: false });
+    return false;
+  });
+
+  await watchServers();
+
+  expect(getStatus()).toBe('online');
+});
+
 test('drops the queued probes of servers that are no longer watched', async () => {
   const servers = Array.from({ length: 500 }, (_, index) => buildServer({ port: index + 1 }));
 

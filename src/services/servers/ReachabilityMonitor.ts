@@ -130,8 +130,9 @@ export class ReachabilityMonitor {
 
   private async runQueuedProbe(server: Server): Promise<void> {
     const endpoint = formatEndpoint(server);
-    const isStillWatched = [...this.watches].some(watch => watch.has(server));
-    if (isStillWatched && this.canProbe(server)) {
+    const isWatched = (): boolean => [...this.watches].some(watch => watch.has(server));
+    // A network change during the probe discards its result, and leaves the endpoint due.
+    while (isWatched() && this.schedule.isDue(endpoint) && this.canProbe(server)) {
       await this.runProbe(server);
     }
     this.queuedEndpoints.delete(endpoint);

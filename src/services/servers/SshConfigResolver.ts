@@ -35,8 +35,12 @@ export function expandTokens(
 }
 
 function compilePattern(pattern: string): RegExp {
-  const escapedPattern = pattern.replace(/[\\^$.|+()[\]{}]/g, '\\$&');
-  return new RegExp(`^${escapedPattern.replace(/\*+/g, '.*').replace(/\?/g, '.')}$`);
+  const escapedPattern = pattern.replace(/[\\^$.|+()[\]{}]/g, '\\$&').replace(/\?/g, '.');
+  const [prefix, ...middleParts] = escapedPattern.split(/\*+/);
+  const suffix = middleParts.pop();
+  // A lookahead with a backreference cannot backtrack, so many stars cannot freeze the import.
+  const middle = middleParts.map((part, index) => `(?=(.*?${part}))\\${index + 1}`).join('');
+  return new RegExp(suffix === undefined ? `^${prefix}$` : `^${prefix}${middle}.*${suffix}$`);
 }
 
 /** A block applies if one of its patterns matches and none of its negated ones does. */

@@ -2,7 +2,7 @@
 import { IPv4, IPv6 } from 'ipaddr.js';
 import { z } from 'zod';
 
-export const MAX_NAME_LENGTH = 60;
+const MAX_NAME_LENGTH = 60;
 const MAX_PORT = 65_535;
 /** RFC 1035. */
 const MAX_DNS_NAME_LENGTH = 253;

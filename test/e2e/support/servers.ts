@@ -1,19 +1,32 @@
+import { expect } from '@playwright/test';
+import { buildServer } from '../../support/buildServer';
 import type { PreviewApp } from './PreviewApp';
 
-const SWIPE_DISTANCE = 160;
+const SWIPE_DISTANCE = 150;
+const SWIPE_STEP_COUNT = 10;
+
+/**
+ * Uses the mouse, because Chromium ignores the first tap after a touch swipe, and ends a long touch
+ * with a click on the menu's backdrop. Resolves the pressed point.
+ */
+async function pressServerCard(app: PreviewApp, name: string) {
+  const card = app.getServerCard(name);
+  await card.hover();
+  const center = await app.getCenter(card);
+  await app.page.mouse.down();
+  return center;
+}
 
 export async function swipeServerCard(app: PreviewApp, name: string) {
-  const card = app.getServerCard(name);
-  await card.scrollIntoViewIfNeeded();
-  const center = await app.getCenter(card);
-  const start = { ...center, x: center.x + SWIPE_DISTANCE / 4 };
-  await app.dragFinger(start, { ...start, x: start.x - SWIPE_DISTANCE });
+  const { x, y } = await pressServerCard(app, name);
+  await app.page.mouse.move(x - SWIPE_DISTANCE, y, { steps: SWIPE_STEP_COUNT });
+  await app.page.mouse.up();
 }
 
 export async function openServerMenu(app: PreviewApp, name: string) {
-  const card = app.getServerCard(name);
-  await card.scrollIntoViewIfNeeded();
-  await app.longPress(await app.getCenter(card));
+  await pressServerCard(app, name);
+  await expect(app.page.getByRole('menu')).toBeVisible();
+  await app.page.mouse.up();
 }
 
 export function searchServers(app: PreviewApp, query: string) {
@@ -26,4 +39,15 @@ export async function fillNewServer(app: PreviewApp, textsByLabel: Record<string
   for (const [label, text] of Object.entries(textsByLabel)) {
     await app.fillField(label, text);
   }
+}
+
+/** Seed records for demo servers named node-1, node-2 and so on. */
+export function buildFleetRecords(serverCount: number) {
+  return Array.from({ length: serverCount }, (_, index) => {
+    const name = `node-${index + 1}`;
+    return {
+      type: 'server',
+      value: buildServer({ name, hostname: `${name}.example.com`, createdAt: index }),
+    };
+  });
 }

@@ -7,17 +7,19 @@ import type { ImportPreview } from '../../../services/servers/importPreview';
 
 /** More would push the hosts off the screen. */
 const INITIAL_WARNING_COUNT = 4;
+/** A damaged file has a warning for each line, and these rows are not virtualised. */
+const WARNINGS_PER_PAGE = 50;
 
 export function ImportWarnings({
   preview: { warnings, ignoredKeywords },
 }: {
   preview: ImportPreview;
 }): ReactNode {
-  const [showsAll, setShowsAll] = useState(false);
+  const [shownCount, setShownCount] = useState(INITIAL_WARNING_COUNT);
   if (warnings.length === 0 && ignoredKeywords.length === 0) {
     return null;
   }
-  const shownWarnings = showsAll ? warnings : warnings.slice(0, INITIAL_WARNING_COUNT);
+  const shownWarnings = warnings.slice(0, shownCount);
   return (
     <Section title="Not imported" isForm>
       {shownWarnings.map(warning => (
@@ -30,9 +32,9 @@ export function ImportWarnings({
       ))}
       {shownWarnings.length < warnings.length && (
         <Button
-          label={`Show ${warnings.length - shownWarnings.length} more`}
+          label={`Show ${Math.min(warnings.length - shownCount, WARNINGS_PER_PAGE)} more`}
           variant="accent"
-          onPress={() => setShowsAll(true)}
+          onPress={() => setShownCount(shownCount + WARNINGS_PER_PAGE)}
         />
       )}
       {ignoredKeywords.length > 0 && (

@@ -1,4 +1,5 @@
 export const SERVER_ERROR_MESSAGES = {
+  serverFormInvalid: { title: 'Not saved yet', message: 'Check the marked fields.' },
   wakeNotAuthorized: {
     title: 'Not allowed',
     message: 'Edit the server and turn on Allow Wake-on-LAN.',
