@@ -111,6 +111,9 @@ test('destructive batch with long names', async ({ app, page }) => {
   await startBatch(app);
   await captureScreen(app, 'snippets-variable-error');
   await app.fillField('project', 'orders');
+  await page.evaluate(() => window.rackside.network.setState({ isConnected: false }));
+  await captureScreen(app, 'snippets-offline');
+  await page.evaluate(() => window.rackside.network.setState({ isConnected: true }));
   await startBatch(app);
   await captureScreen(app, 'snippets-destructive');
   await app.tapButton('Run anyway');

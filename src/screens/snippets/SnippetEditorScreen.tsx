@@ -76,7 +76,7 @@ export function SnippetEditorScreen({ route }: ScreenProps<'SnippetEditor'>): Re
                 placeholder="Check disk space"
                 autoCapitalize="sentences"
                 returnKeyType="done"
-                style={isCompact ? styles.fullField : styles.growingField}
+                style={isCompact ? styles.fullField : styles.wideField}
               />
               <SelectField
                 label="Language"
@@ -128,6 +128,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
   },
   fullField: { width: '100%' },
+  wideField: { flexGrow: 2, width: 160 },
   growingField: { flexGrow: 1, width: 100 },
   languageField: { width: 134 },
 });

@@ -10,7 +10,7 @@ import type {
 interface Props {
   body: string;
   values: VariableValues;
-  rendered: RenderedSnippet;
+  errorMessagesByName?: RenderedSnippet['errorMessagesByName'];
   /** Otherwise only a field that the user has edited shows its error. */
   showsAllErrors: boolean;
   onChange(values: VariableValues): void;
@@ -19,7 +19,7 @@ interface Props {
 export function VariableFields({
   body,
   values,
-  rendered,
+  errorMessagesByName,
   showsAllErrors,
   onChange,
 }: Props): ReactNode {
@@ -33,9 +33,7 @@ export function VariableFields({
         keyboardType="default"
         placeholder={defaultValue === '' ? 'Optional' : 'Required'}
         value={value}
-        errorMessage={
-          showsAllErrors || values.has(name) ? rendered.errorMessagesByName.get(name) : null
-        }
+        errorMessage={showsAllErrors || values.has(name) ? errorMessagesByName?.get(name) : null}
         onChangeText={text =>
           onChange(new Map(values).set(name, revertSmartPunctuation(value, text)))
         }

@@ -90,6 +90,15 @@ describe('a batch', () => {
     expect(screen.getByText('Enter a value.')).toBeOnTheScreen();
   });
 
+  test('classifies the last typed value of a long script', async () => {
+    const { user } = await reviewBatch(`${'# filler\n'.repeat(300)}systemctl {{action=status}}`);
+
+    await user.paste(screen.getByLabelText('action'), 'poweroff');
+    await pressButtons(user, 'Run on 2 servers');
+
+    expect(await screen.findByText('Run destructive command?')).toBeOnTheScreen();
+  });
+
   test('needs the second confirmation again for a rerun', async () => {
     const services = await createTestServices();
     const server = await addDemoServer(services, { hostname: 'refused.example.com' });
@@ -124,7 +133,7 @@ describe('a revision by AI', () => {
     llm.queueReply(`\`\`\`bash\n${revisedScript}\n\`\`\``);
     const user = await renderWithServices(
       <GenerateSheet
-        body={`${secretLine}\npg_dump`}
+        body={`${secretLine}\npg_dump orders`}
         language="bash"
         onAccept={onAccept}
         onClose={jest.fn()}

@@ -32,7 +32,7 @@ function buildLauncher({ commandWords, language }: Interpreter): string {
 export async function runStep(
   remote: ScriptRunner,
   connection: ScriptConnection,
-  { script, language }: BatchStep,
+  { script, language }: Pick<BatchStep, 'script' | 'language'>,
   osFamily: OsFamily,
   options: CommandOptions,
 ): Promise<ScriptResult> {

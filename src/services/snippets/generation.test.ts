@@ -46,3 +46,11 @@ test('never loses a private key silently', () => {
 
   expect(script === body || lostSecretCount > 0).toBe(true);
 });
+
+test('reports a placeholder that the model copied to a new line', () => {
+  const line = createSecretLine();
+
+  expect(
+    restoreSecrets(`${redactSecrets(line).text}\nlogin '[REDACTED]'`, line).lostSecretCount,
+  ).toBe(1);
+});

@@ -25,7 +25,7 @@ export function extractScript(replyText: string): string | null {
 
 export interface RestoredScript {
   script: string;
-  /** The number of lines with a secret that the revision changed or removed. */
+  /** The number of lines with a secret that the revision removed, or in which it left a placeholder. */
   lostSecretCount: number;
 }
 
@@ -67,8 +67,13 @@ export function restoreSecrets(revisedScript: string, originalBody: string): Res
     return candidates.size === 1 ? line.replace(line.trim(), () => [...candidates][0]) : line;
   });
   const keptLines = new Set(restoredLines.map(line => line.trim()));
+  const missingLines = secretLines.filter(({ original }) => !keptLines.has(original));
+  const placeholderLines = restoredLines.filter(
+    line => containsRedactionPlaceholder(line) && !originalBody.includes(line.trim()),
+  );
   return {
     script: restoredLines.join('\n'),
-    lostSecretCount: secretLines.filter(({ original }) => !keptLines.has(original)).length,
+    lostSecretCount:
+      secretLines.length === 0 ? 0 : Math.max(missingLines.length, placeholderLines.length),
   };
 }

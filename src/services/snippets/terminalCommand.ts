@@ -19,14 +19,19 @@ const NON_PORTABLE_CHARACTERS = /[\\!]|[^\t\n -~]+/g;
 /** One script line, or a part that stays below the 1,024 characters of BusyBox's line editor. */
 const PRINTF_ARGUMENT = /(?:\\0\d{3}|\\t|[^\\]){1,150}(?:\\n)?|\\n/g;
 
+/** Every shell keeps the backslash of printf's `\n`, `\t` and `\0` inside either kind of quotes. */
+const NEEDS_SINGLE_QUOTES = /["$`!]|\\(?![nt0])/;
+const NEEDS_ESCAPE_OUTSIDE_QUOTES = /['!]|\\(?![nt0])/g;
+
 /** Quotes `word` so that POSIX shells, fish and tcsh all read the same text. */
 function quotePortably(word: string): string {
   if (/^[\w./-]+$/.test(word)) {
     return word;
   }
-  return word.replace(/[\\!']|[^\\!']+/g, part =>
-    /[\\!']/.test(part) ? `\\${part}` : `'${part}'`,
-  );
+  if (word.includes("'") && !NEEDS_SINGLE_QUOTES.test(word)) {
+    return `"${word}"`;
+  }
+  return `'${word.replace(NEEDS_ESCAPE_OUTSIDE_QUOTES, "'\\$&'")}'`;
 }
 
 /** Returns the arguments from which `printf %b` prints `script`. */

@@ -59,7 +59,7 @@ describe.each(['bash', 'dash', 'zsh', 'fish', 'tcsh'])('%s', loginShell => {
         '#!/bin/sh\necho "ready $((1 + 1))"\nread -r name\necho "hello $name"',
         'sh',
       ],
-      ['Python', 'print("ready", 1 + 1)\nprint("hello", input())', 'python'],
+      ['Python', `print('ready', 1 + 1)\nprint("hello", input())`, 'python'],
     ])('lets %s read from the terminal', async (_, script, language) => {
       const terminal = await runInTerminal(script, language);
       await terminal.waitForText(/ready 2/);

@@ -160,7 +160,7 @@ export function GenerateSheet({ body, language, onAccept, onClose }: Props): Rea
       {proposal && (
         <ProposalView script={proposal.script} revisedBody={revisedBody} language={language} />
       )}
-      {!proposal && streamedScript && <CodeBlock code={streamedScript} language={language} />}
+      {!proposal && streamedScript && <CodeBlock code={streamedScript} language="text" />}
       {isComplete && !streamedScript && (
         <MarkdownAnswer text={reply.content} status={reply.status} />
       )}

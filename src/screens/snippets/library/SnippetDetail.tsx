@@ -20,10 +20,9 @@ import {
   StatusBadge,
   TitleBar,
 } from '../../../components/ui';
+import { createStepDraft } from '../../../services/batch/stepDraft';
 import { SNIPPET_LANGUAGES } from '../../../services/snippets/languages';
-import { classifyScript } from '../../../services/snippets/snippetRisk';
 import { listVariables } from '../../../services/snippets/variables/placeholders';
-import { renderSnippet } from '../../../services/snippets/variables/renderSnippet';
 import { READABLE_WIDTH, spacing } from '../../../theme';
 import type { Snippet } from '../../../types/snippet';
 import { RunRow } from '../results/RunRow';
@@ -51,10 +50,7 @@ function DetailSections({ snippet, onShowRun }: Props): ReactNode {
   const recentRuns = (useBatchRuns().runs ?? [])
     .filter(run => run.steps.some(step => step.snippetId === snippet.id))
     .slice(0, RECENT_RUN_COUNT);
-  const riskWithDefaults = useMemo(() => {
-    const { script } = renderSnippet(snippet, new Map());
-    return script === null ? null : classifyScript(script, snippet.language);
-  }, [snippet]);
+  const riskWithDefaults = useMemo(() => createStepDraft(snippet).risk, [snippet]);
   return (
     <>
       <Card isPadded>

@@ -5,6 +5,7 @@ import SquareTerminal from 'lucide-react-native/icons/square-terminal';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ResultOutput } from '../../../components/code/ResultOutput';
 import {
   AppText,
   Button,
@@ -28,7 +29,6 @@ import {
 import { isUnfinished } from '../../../services/batch/batchRuns';
 import { spacing } from '../../../theme';
 import type { BatchItem, BatchResult } from '../../../types/batchRun';
-import { ResultOutput } from './ResultOutput';
 import { STATUS_APPEARANCES } from './statusAppearance';
 import { useResultOutput } from './useResultOutput';
 
@@ -153,7 +153,7 @@ export function ResultDetail(props: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { maxHeight: '50%', marginHorizontal: spacing.xl, marginBottom: spacing.sm },
+  card: { maxHeight: '50%', marginHorizontal: spacing.xl, marginVertical: spacing.sm },
   header: { marginVertical: -spacing.xs, marginRight: -spacing.sm },
   sheetBody: { gap: spacing.md },
   fullSheetBody: { flex: 1, padding: spacing.lg },

@@ -11,7 +11,11 @@ import { useRecords } from '../../../hooks/useRecords';
 import { useServices } from '../../../hooks/useServices';
 import { describeScope } from '../../../services/batch/batchReport';
 import { buildPlan } from '../../../services/batch/batchRuns';
-import { convertToSteps, createStepDraft } from '../../../services/batch/stepDraft';
+import {
+  changeDraftValues,
+  convertToSteps,
+  createStepDraft,
+} from '../../../services/batch/stepDraft';
 import { sortServers } from '../../../services/servers/serverList';
 import type { VariableValues } from '../../../services/snippets/variables/renderSnippet';
 import type { Snippet } from '../../../types/snippet';
@@ -24,6 +28,8 @@ import { TargetSummary } from './TargetSummary';
 
 /** Run appears where Continue was, and must not receive the second half of a double tap. */
 const DOUBLE_TAP_INTERVAL_MS = 400;
+/** Longer than the gap between two keys. */
+const TYPING_PAUSE_MS = 600;
 
 interface Props {
   snippets: Snippet[];
@@ -52,10 +58,25 @@ export function BatchSetupSheet({ snippets, onStarted, onClose }: Props): ReactN
     return () => clearTimeout(timer);
   }, [isReviewing]);
 
+  const hasStaleDraft = drafts.some(draft => draft.isStale);
+  useEffect(() => {
+    if (!hasStaleDraft) {
+      return undefined;
+    }
+    const refreshDrafts = (): void =>
+      setDrafts(currentDrafts =>
+        currentDrafts.map(draft =>
+          draft.isStale ? createStepDraft(draft.snippet, draft.values) : draft,
+        ),
+      );
+    const timer = setTimeout(refreshDrafts, TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [drafts, hasStaleDraft]);
+
   function changeValues(changedIndex: number, values: VariableValues): void {
     setDrafts(
       drafts.map((draft, index) =>
-        index === changedIndex ? createStepDraft(draft.snippet, values) : draft,
+        index === changedIndex ? changeDraftValues(draft, values) : draft,
       ),
     );
   }
@@ -107,7 +128,7 @@ export function BatchSetupSheet({ snippets, onStarted, onClose }: Props): ReactN
           variant={isDestructive ? 'destructiveTinted' : 'primary'}
           icon={isDestructive ? TriangleAlert : Play}
           isIconFilled={!isDestructive}
-          isDisabled={!isConnected || !isRunEnabled}
+          isDisabled={!isConnected || !isRunEnabled || hasStaleDraft}
           isLoading={isStarting}
           onPress={submitPlan}
           style={styles.runButton}

@@ -55,7 +55,7 @@ export function StepCard({
       <VariableFields
         body={snippet.body}
         values={values}
-        rendered={rendered}
+        errorMessagesByName={rendered.errorMessagesByName}
         showsAllErrors={showsAllErrors}
         onChange={onChangeValues}
       />

@@ -1,6 +1,6 @@
 import Braces from 'lucide-react-native/icons/braces';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { CommandReviewCard } from '../../../components/ai/CommandReviewCard';
 import { PanelCard, PanelCardHeader } from '../../../components/ai/PanelCard';
@@ -32,20 +32,15 @@ export function SnippetReview({ snippet, serverId, target, onBack, onClose }: Pr
   const services = useServices();
   const hasVariables = listVariables(body).length > 0;
   const [values, setValues] = useState<VariableValues>(new Map());
-  const [wasSubmitted, setWasSubmitted] = useState(false);
-  const [isReviewing, setIsReviewing] = useState(!hasVariables);
-  const rendered = useMemo(() => renderSnippet(snippet, values), [snippet, values]);
-  const classifyRisk = useCallback(
-    (script: string) => classifyScript(script, language),
-    [language],
+  const [rendered, setRendered] = useState(() =>
+    hasVariables ? null : renderSnippet(snippet, values),
   );
+  const script = rendered?.script ?? null;
+  const classifyRisk = useCallback((text: string) => classifyScript(text, language), [language]);
 
   function submitValues(): void {
-    setWasSubmitted(true);
-    if (rendered.script !== null) {
-      Keyboard.dismiss();
-      setIsReviewing(true);
-    }
+    Keyboard.dismiss();
+    setRendered(renderSnippet(snippet, values));
   }
 
   const header = (
@@ -54,7 +49,7 @@ export function SnippetReview({ snippet, serverId, target, onBack, onClose }: Pr
         <IconButton
           icon={ChevronLeft}
           accessibilityLabel="Previous step"
-          onPress={() => (isReviewing && hasVariables ? setIsReviewing(false) : onBack())}
+          onPress={() => (script !== null && hasVariables ? setRendered(null) : onBack())}
         />
       </View>
       <Fill>
@@ -63,10 +58,10 @@ export function SnippetReview({ snippet, serverId, target, onBack, onClose }: Pr
     </Row>
   );
 
-  if (isReviewing && rendered.script !== null) {
+  if (script !== null) {
     return (
       <CommandReviewCard
-        command={rendered.script}
+        command={script}
         language={language}
         classifyRisk={classifyRisk}
         target={createSnippetTarget(services, { serverId, language, terminal: target })}
@@ -82,8 +77,8 @@ export function SnippetReview({ snippet, serverId, target, onBack, onClose }: Pr
       <VariableFields
         body={body}
         values={values}
-        rendered={rendered}
-        showsAllErrors={wasSubmitted}
+        errorMessagesByName={rendered?.errorMessagesByName}
+        showsAllErrors
         onChange={setValues}
       />
       <Button label="Review" variant="primary" onPress={submitValues} style={styles.reviewButton} />

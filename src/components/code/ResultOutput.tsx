@@ -1,7 +1,7 @@
 import { useMemo, useRef, type ReactNode } from 'react';
 import { ScrollView, Text, type NativeScrollEvent } from 'react-native';
-import { AppText } from '../../../components/ui';
-import { createThemedStyles, radius, spacing } from '../../../theme';
+import { AppText } from '../ui';
+import { createThemedStyles, radius, spacing } from '../../theme';
 
 const SEVERITY_WORD = /\b(error|fatal|failed|failure|denied|emerg|crit|warn|warning)\b/i;
 /** More nested Text nodes would delay each update of a streaming output. */
