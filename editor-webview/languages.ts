@@ -32,6 +32,7 @@ import { toml } from '@codemirror/legacy-modes/mode/toml';
 import { html as htmlMode, xml } from '@codemirror/legacy-modes/mode/xml';
 import { yaml } from '@codemirror/legacy-modes/mode/yaml';
 import type { Extension } from '@codemirror/state';
+import { tags } from '@lezer/highlight';
 import type { LanguageId } from '../src/types/editorProtocol';
 import {
   assignmentMode,
@@ -46,6 +47,9 @@ import {
 
 /** A grammar parses from the start of the document. A stream mode can start near the viewport. */
 const MAX_GRAMMAR_DOCUMENT_LENGTH = 200_000;
+
+/** The mode marks a key as "string property", and CodeMirror has no tag for the second word. */
+const JSON_MODE = { ...json, tokenTable: { property: tags.propertyName } };
 
 const STREAM_MODES: Record<LanguageId, StreamParser<unknown> | null> = {
   plainText: null,
@@ -70,8 +74,8 @@ const STREAM_MODES: Record<LanguageId, StreamParser<unknown> | null> = {
   java,
   javascript,
   jinja: jinja2,
-  json,
-  jsonc: json,
+  json: JSON_MODE,
+  jsonc: JSON_MODE,
   kotlin,
   log: logMode,
   lua,

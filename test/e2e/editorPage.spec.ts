@@ -47,6 +47,12 @@ test('highlights every language', async ({ page }) => {
   }
 });
 
+test('highlights a JSON key apart from a string value', async ({ page }) => {
+  await openText(page, '{"key": "value"}', { languageId: 'json' });
+
+  await expect(page.locator('.token-property')).toHaveText('"key"');
+});
+
 test('keeps the undo history of each document', async ({ page }) => {
   const { buffer, client, showBuffer } = await openText(page, 'first');
   await page.keyboard.type('x');

@@ -145,6 +145,20 @@ test.each([
   expect(readServerText()).toBe(expected);
 });
 
+test('says so when an interrupted save turns out to have written nothing', async () => {
+  const { services, page, pressButton } = await renderEditor('old\n');
+  jest
+    .spyOn(services.remote, 'runScript')
+    .mockRejectedValue(new AppError('connectionLost', 'dropped'));
+  page.replaceText('new\n');
+  await pressButton('Save');
+
+  await pressButton('Save to server');
+
+  expect(await screen.findByText('Couldn’t save')).toBeOnTheScreen();
+  expect(screen.getByText('Unsaved')).toBeOnTheScreen();
+});
+
 test('asks before closing a file with unsaved edits', async () => {
   const { services, file, page, pressButton } = await renderEditor('a\n');
   page.typeText('b');

@@ -12,6 +12,7 @@ import {
   TAIL_BYTES,
   type FileContent,
 } from '../../services/editor/remoteFile/fileContent';
+import { AppError } from '../../utils/errors/AppError';
 import { formatBytes } from '../../utils/format';
 import type { EditorControls } from './useEditorControls';
 
@@ -65,10 +66,20 @@ function InterruptedSaveNotice({
   const isConnected = useConnectionState(file.serverId)?.status === 'connected';
 
   useEffect(() => {
-    if (isConnected) {
-      file.saver.checkUnverifiedSave().catch(dialogs.showError);
+    async function reportOutcome(): Promise<void> {
+      await file.saver.checkUnverifiedSave();
+      if (file.store.getState().unverifiedSave) {
+        return;
+      }
+      if (file.getLoaded().saved.text !== unverifiedSave.newText) {
+        throw new AppError('saveFailed', 'the interrupted save left the previous text');
+      }
+      dialogs.showToast(`Saved ${file.name}`);
     }
-  }, [dialogs, file, isConnected]);
+    if (isConnected) {
+      reportOutcome().catch(dialogs.showError);
+    }
+  }, [dialogs, file, isConnected, unverifiedSave]);
 
   function reviewVersion(title: string, text: string): void {
     controls.openPanel({ kind: 'review', version: { title, text } });

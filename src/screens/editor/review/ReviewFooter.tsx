@@ -90,7 +90,7 @@ export function ReviewFooter({ review, serverId, onClose }: Props): ReactNode {
       <View style={styles.checks}>
         <ServerCheck review={review} serverId={serverId} />
         {!review.error && keepsReplacedVersion && (
-          <CheckLine icon={History} text="The version that you replace is kept on this device." />
+          <CheckLine icon={History} text="The old version is kept on this device." />
         )}
       </View>
       {hasConflict ? (

@@ -112,8 +112,10 @@ export function useSaveReview(
     }
     haptics.playFeedback('error');
     if (!version && file.store.getState().unverifiedSave) {
-      // The editor's notice takes over, with Finish and Restore.
-      dialogs.showError(error);
+      // The editor's notice takes over, with Finish and Restore. A lost connection has its own banner.
+      if (!hasErrorCode(error, 'connectionLost')) {
+        dialogs.showError(error);
+      }
       onDone();
       return;
     }
