@@ -91,6 +91,24 @@ describeIfAvailable(['tmux', 'less', 'vim'], 'with "Keep terminals running"', ()
     expect(sshd.listTmuxSessions()).toEqual([]);
   });
 
+  test('a script runs in its directory, and its failure stays on screen', async () => {
+    const { services, serverId } = await openTmuxTerminal();
+    const options = { directory: sshd.createDirectory("it's #{host};"), script: 'pwd; exit 1' };
+
+    const terminal = createTerminalDriver(services.terminals.openTerminal(serverId, options));
+    await terminal.waitForText(/Press Enter to close/);
+
+    expect(terminal.readText()).toContain("it's #{host};");
+  });
+
+  test("the user's own tmux does not see the app's sessions", async () => {
+    const terminal = await openTmuxTerminal();
+
+    await terminal.enterCommand('tmux new -d -s own; tmux ls -F "#S"');
+
+    expect(terminal.readText().split('\n').slice(1, -1)).toEqual(['own']);
+  });
+
   test('a drag shows the scrollback and reports it', async () => {
     const terminal = await openScrolledTerminal();
 
