@@ -56,18 +56,20 @@ function addBurst(usage: DemoUsage, timeSinceBurstMs: number): DemoUsage {
 function buildSamples(host: DemoHost, serverId: string, currentTime: number): MetricSample[] {
   const isLinux = host.osFamily === 'linux';
   const burstTime = currentTime - BURST_AGE_MS;
-  return listSamplingPeriods(host, currentTime).flatMap(({ endTime, intervalSec, sampleCount }) =>
+  const periods = listSamplingPeriods(host, currentTime);
+  return periods.flatMap(({ endTime, intervalSec, sampleCount }) =>
     Array.from({ length: sampleCount }, (_, index) => {
       const sampledAt = endTime - index * intervalSec * 1000;
       const typicalUsage = getDemoUsage(host, sampledAt);
       const usage = host.hasIncident ? addBurst(typicalUsage, sampledAt - burstTime) : typicalUsage;
+      // The latest values are fixed, so that the server cards are the same in every run.
+      const { cpuPct, memUsedPct } = sampledAt === periods.at(-1)?.endTime ? host : usage;
       return {
         serverId,
         sampledAt,
         intervalSec,
-        // The latest values are fixed, so that the server cards are the same in every run.
-        cpuPct: (index === 0 ? host : usage).cpuPct,
-        memUsedMb: Math.round((MEMORY_TOTAL_MB * (index === 0 ? host : usage).memUsedPct) / 100),
+        cpuPct,
+        memUsedMb: Math.round((MEMORY_TOTAL_MB * memUsedPct) / 100),
         memTotalMb: MEMORY_TOTAL_MB,
         diskUsedPct: isLinux ? host.diskUsedPct : null,
         netRxBps: isLinux ? Math.round(usage.rxBps) : null,

@@ -17,7 +17,7 @@ Old journal entries are usually the safest space to reclaim.
 \`\`\`bash
 sudo journalctl --vacuum-size=500M
 \`\`\`
-Risk: changes server
+Risk: destructive
 
 ### Keep an eye on memory
 

@@ -33,21 +33,31 @@ interface Props {
   width: number;
 }
 
+/** Whether sampling runs without yielding `metric`. */
+function isMetricMissing(metric: MetricKind, { status, reading }: SamplerState): boolean {
+  if (status !== 'sampling' || !reading) {
+    return false;
+  }
+  const { cpuPct, memory, fileSystems, network } = reading;
+  const valuesByMetric = { cpu: cpuPct, mem: memory, disk: fileSystems[0] ?? null, net: network };
+  return valuesByMetric[metric] === null;
+}
+
 function getPlaceholder(
-  isCaptured: boolean,
-  status: SamplerState['status'],
+  metric: MetricKind,
+  schedule: MetricSchedule,
+  sampler: SamplerState,
 ): CardFrame['placeholder'] {
-  if (!isCaptured) {
+  if (!schedule.metrics.includes(metric)) {
     return { message: 'Not captured. Turn it on under Edit schedule.' };
   }
-  if (status === 'starting') {
-    return { message: 'Waiting for the first sample…', isLoading: true };
+  if (isMetricMissing(metric, sampler)) {
+    return { message: 'Unavailable. The server isn’t reporting this.' };
   }
+  const isLoading = sampler.status === 'starting' || sampler.status === 'sampling';
   return {
-    message:
-      status === 'sampling'
-        ? 'Unavailable. The server isn’t reporting this.'
-        : 'No samples in this period.',
+    message: isLoading ? 'Waiting for the first sample…' : 'No samples in this period.',
+    isLoading,
   };
 }
 
@@ -61,7 +71,8 @@ export function ChartGrid({ metrics, history, schedule, sampler, width }: Props)
           title: METRIC_LABELS[metric],
           chart: charts[metric],
           isNarrow: getColumnWidth(width) < MIN_WIDE_CARD_WIDTH,
-          placeholder: getPlaceholder(schedule.metrics.includes(metric), sampler.status),
+          isOutdated: isMetricMissing(metric, sampler),
+          placeholder: getPlaceholder(metric, schedule, sampler),
         };
         return (
           <ResourceCard key={metric} frame={frame} history={history} reading={sampler.reading} />

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, Fill, Icon, IconTile, Row, Spinner } from '../../../components/ui';
 import { spacing, TONES, type Tone } from '../../../theme';
+import { formatTime } from '../../../utils/format';
 import { MetricChart } from '../chart/MetricChart';
 import type { ChartModel } from '../chart/types';
 
@@ -12,6 +13,8 @@ export interface CardFrame {
   chart: ChartModel;
   /** Moves the subtitle and the badge below the title. */
   isNarrow: boolean;
+  /** Whether this chart has stopped while the others are live. */
+  isOutdated: boolean;
   /** Shown in place of a chart that has no samples. */
   placeholder: { message: string; isLoading?: boolean };
 }
@@ -58,8 +61,9 @@ function LatestValues({
 }
 
 export function MetricCard({ frame, icon, subtitle, figures, unit, badge }: Props): ReactNode {
-  const { title, chart, isNarrow, placeholder } = frame;
-  const hasSamples = chart.lines.some(line => line.series.statistics);
+  const { title, chart, isNarrow, isOutdated, placeholder } = frame;
+  const { statistics } = chart.lines[0].series;
+  const hasSamples = statistics !== null;
   const subtitleText =
     hasSamples && subtitle ? (
       <AppText
@@ -68,11 +72,11 @@ export function MetricCard({ frame, icon, subtitle, figures, unit, badge }: Prop
         numberOfLines={1}
         ellipsizeMode="middle"
       >
-        {subtitle}
+        {isOutdated ? `Last value at ${formatTime(statistics.latest.time)}` : subtitle}
       </AppText>
     ) : null;
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, (hasSamples || placeholder.isLoading) && styles.fullHeight]}>
       <Row gap={isNarrow ? spacing.sm : spacing.md}>
         <IconTile icon={icon} tone={chart.lines[0].tone} />
         <Fill style={styles.titles}>
@@ -105,11 +109,13 @@ export function MetricCard({ frame, icon, subtitle, figures, unit, badge }: Prop
 }
 
 const styles = StyleSheet.create({
-  card: { height: 286, gap: 10, padding: spacing.lg, paddingBottom: 10 },
+  card: { flexGrow: 1, gap: 10, padding: spacing.lg, paddingBottom: 10 },
+  fullHeight: { height: 286 },
   titles: { gap: spacing.xxs },
   subtitleRow: { minHeight: 24, marginVertical: -6 },
   placeholder: {
-    flex: 1,
+    flexGrow: 1,
+    paddingTop: spacing.md,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.md,

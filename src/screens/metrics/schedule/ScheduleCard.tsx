@@ -21,7 +21,7 @@ export function ScheduleCard({ schedule, supportedMetrics, isStacked, onEdit }: 
   const facts = [
     formatMetricList(supportedMetrics.filter(metric => schedule.metrics.includes(metric))),
     `collected while ${enabled ? 'Rackside' : 'this tab'} is open`,
-    'kept on this device for 24 h',
+    'kept on this device for 24\u00a0h',
   ];
   const button = (
     <Button

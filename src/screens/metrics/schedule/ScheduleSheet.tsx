@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import {
   AppText,
   Button,
-  Chip,
+  CheckMark,
   ErrorNotice,
   Field,
   FormTextField,
@@ -14,6 +14,7 @@ import {
   Section,
   Sheet,
   ToggleRow,
+  Touchable,
 } from '../../../components/ui';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useDialogs } from '../../../hooks/useDialogs';
@@ -30,7 +31,7 @@ import {
   type ScheduleFormValues,
 } from '../../../services/metrics/scheduleForm';
 import { SUPPORTED_METRICS, type MetricKind } from '../../../services/metrics/types';
-import { spacing } from '../../../theme';
+import { spacing, TOUCH_TARGET } from '../../../theme';
 import type { Server } from '../../../types/server';
 import { METRIC_LABELS } from '../metricLabels';
 
@@ -59,14 +60,18 @@ function MetricsField({ control, server }: FieldsProps & Pick<Props, 'server'>):
 
   return (
     <Field label="Metrics to capture" errorMessage={fieldState.error?.message}>
-      <Row style={styles.chips}>
+      <Row gap={0} style={styles.options}>
         {supportedMetrics.map(metric => (
-          <Chip
+          <Touchable
             key={metric}
-            label={METRIC_LABELS[metric]}
-            isSelected={isSelected(metric)}
+            role="checkbox"
+            aria-checked={isSelected(metric)}
             onPress={() => toggleMetric(metric)}
-          />
+            style={styles.option}
+          >
+            <CheckMark isChecked={isSelected(metric)} />
+            <AppText>{METRIC_LABELS[metric]}</AppText>
+          </Touchable>
         ))}
       </Row>
     </Field>
@@ -182,7 +187,14 @@ export function ScheduleSheet({ schedule, server, onClose }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   unit: { paddingRight: spacing.md },
-  chips: { flexWrap: 'wrap', rowGap: 0 },
+  options: { flexWrap: 'wrap' },
+  option: {
+    width: '50%',
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
   times: { alignItems: 'flex-start', padding: spacing.lg },
   timeField: { flex: 1 },
 });

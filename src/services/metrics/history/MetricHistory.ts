@@ -39,7 +39,7 @@ export class MetricHistory {
   constructor(
     private readonly serverId: string,
     private readonly rangeMs: number,
-    private readonly samples: SampleTable,
+    private readonly samples: Pick<SampleTable, 'listSamplesAfter'>,
     private readonly clock: Clock,
   ) {
     this.seriesByName = this.createEmptySeries();

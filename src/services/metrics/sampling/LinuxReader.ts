@@ -42,6 +42,11 @@ start_df() {
 }
 df_pid=none`;
 
+/** Null for `dfOptions` skips df. */
+export function buildSampleScript(dfOptions: string | null): string {
+  return `print_proc 2>/dev/null\n${dfOptions ? `start_df ${dfOptions}` : ''}`;
+}
+
 const DF_REPORT = /^([^]*?)\nend-of-df (-Pkl?)\n/;
 
 /** A df report normally arrives with the next reading. One that is older than this has hung. */
@@ -93,8 +98,8 @@ export class LinuxReader implements MetricReader {
 
   async readMetrics(): Promise<MetricReading> {
     const { cpuCount, includesDisk, clock } = this.options;
-    const dfCommand = includesDisk ? `start_df ${this.dfOptions}` : '';
-    const { stdout, stderr } = await this.session.runScript(`print_proc 2>/dev/null\n${dfCommand}`);
+    const script = buildSampleScript(includesDisk ? this.dfOptions : null);
+    const { stdout, stderr } = await this.session.runScript(script);
     const counters: Counters = {
       cpu: parseCpuCounters(stdout),
       interfaces: parseInterfaceCounters(stdout),
