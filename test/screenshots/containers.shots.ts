@@ -1,8 +1,23 @@
+import fs from 'node:fs';
 import { agreeToSend } from '../e2e/support/ai';
 import { openContainerSheet, openDemoContainers } from '../e2e/support/containers';
 import { expect, test } from '../e2e/support/fixtures';
 import type { PreviewApp } from '../e2e/support/PreviewApp';
+import { buildSshdRecords } from '../e2e/support/sshdRecords';
+import { readContainerFixture } from '../support/containerFixtures';
+import { createSshAccount } from '../support/sshAccount';
+import { startSshd } from '../support/sshd';
 import { captureScreen } from './captureScreen';
+
+/** Its daemon counts as stopped once list.jsonl is empty. */
+const FAKE_DOCKER_SCRIPT = `#!/bin/sh
+[ -s ~/list.jsonl ] || { echo 'Cannot connect to the Docker daemon.' >&2; exit 1; }
+case $1 in
+  --version) echo 'Docker version 20.10.24' ;;
+  ps) head -n 3 ~/list.jsonl ;;
+  pause) sleep 900 ;;
+esac
+`;
 
 async function captureWithText(app: PreviewApp, text: string | RegExp, name: string) {
   await expect(app.page.getByText(text).filter({ visible: true }).first()).toBeVisible();
@@ -43,8 +58,27 @@ test('actions', async ({ app }) => {
   await app.tapButton('Close');
   await app.page.getByRole('searchbox').fill('kafka');
   await captureWithText(app, 'No matching containers', 'no-matches');
-  await app.tapButton('Clear search');
-  await app.page.evaluate(() => window.rackside.network.setState({ isConnected: false }));
+});
+
+test('stale list', async ({ app }) => {
+  const account = createSshAccount();
+  account.writeFile('list.jsonl', readContainerFixture('docker-ps.jsonl'));
+  fs.chmodSync(account.writeFile('docker', FAKE_DOCKER_SCRIPT), 0o755);
+  const sessionEnvironment = { PATH: `${account.homeDirectory}:/usr/bin:/bin` };
+  const sshd = await startSshd({ account, sessionEnvironment });
+  await app.launch({ scenario: 'fresh', records: buildSshdRecords(sshd) });
+  await app.openServer('local', 'Containers');
+  await app.tapButton('Pause web');
+  await captureWithText(app, 'Pausing…', 'progress');
+  sshd.writeFile('list.jsonl', '');
+  await captureWithText(app, 'Can’t refresh this list', 'stale');
+  await openContainerSheet(app, 'web');
+  await captureWithText(app, 'The command failed', 'logs-failed');
+  await app.tapButton('Close');
+  await sshd.stop();
+  await app.tapButton('New container');
+  await captureWithText(app, 'Waiting for the connection…', 'new-offline');
+  await app.tapButton('Close');
   await captureWithText(app, 'Out of date', 'offline');
 });
 

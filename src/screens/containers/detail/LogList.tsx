@@ -13,8 +13,8 @@ import { LogRow } from './LogRow';
 
 /** Within about one line of the end, the list still counts as being at the end. */
 const END_THRESHOLD_PT = 24;
-/** Fills the tallest sheet in one pass. */
-const RENDER_BATCH_SIZE = 50;
+/** About one screen of lines. */
+const RENDER_BATCH_SIZE = 30;
 /** In list heights. A fast log replaces every rendered row at each update, so this stays small. */
 const RENDER_WINDOW_SIZES = { atEnd: 2, scrolledUp: 9 };
 

@@ -118,7 +118,7 @@ export function ContainerBrowser({ serverId, containers, error, onCreate }: Prop
         )}
       </Row>
       {/* The connection's own banner explains a lost connection. */}
-      {error !== null && !hasErrorCode(error, 'connectionLost') && (
+      {isConnected && error !== null && !hasErrorCode(error, 'connectionLost') && (
         <Notice
           tone="warning"
           icon={TriangleAlert}

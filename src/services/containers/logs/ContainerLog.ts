@@ -6,8 +6,12 @@ import { LogBuffer } from './LogBuffer';
 import type { LogLine } from './logLine';
 
 export const LOG_TAIL_LINE_COUNT = 500;
-/** Five updates a second look live, and leave a fast log's render time for touches. */
+/** Five updates a second look live. */
 const PUBLISH_INTERVAL_MS = 200;
+/** More new lines an interval cannot be read as they pass, and rendering them would delay touches. */
+const FAST_LOG_LINE_COUNT = 10;
+/** A fast log is published once a second. */
+const FAST_LOG_INTERVAL_COUNT = 5;
 /** Holds the last line of a failed command, which is the runtime's error. */
 const OUTPUT_END_LENGTH = 1000;
 
@@ -15,6 +19,10 @@ export interface ContainerLogState {
   /** Null until the first lines have loaded. */
   lines: LogLine[] | null;
   error: unknown;
+}
+
+function getLastLineId(lines: LogLine[] | null): number {
+  return lines?.at(-1)?.id ?? 0;
 }
 
 /** The log of one container. */
@@ -80,7 +88,9 @@ export class ContainerLog {
       onStdout: text => {
         outputEnd = (outputEnd + text).slice(-OUTPUT_END_LENGTH);
         this.buffer.appendText(text);
-        this.publishTimer ??= setTimeout(() => this.publishLines(), PUBLISH_INTERVAL_MS);
+        if (this.publishTimer === undefined) {
+          this.schedulePublishing(1);
+        }
       },
     });
     this.buffer.endStream();
@@ -88,6 +98,18 @@ export class ContainerLog {
     if (exitCode !== 0) {
       throw createCommandError(exitCode, outputEnd.trim().split('\n').at(-1) ?? '');
     }
+  }
+
+  private schedulePublishing(intervalNumber: number): void {
+    this.publishTimer = setTimeout(() => {
+      const newLineCount =
+        getLastLineId(this.buffer.readLines()) - getLastLineId(this.store.getState().lines);
+      if (newLineCount > FAST_LOG_LINE_COUNT && intervalNumber < FAST_LOG_INTERVAL_COUNT) {
+        this.schedulePublishing(intervalNumber + 1);
+      } else {
+        this.publishLines();
+      }
+    }, PUBLISH_INTERVAL_MS);
   }
 
   private publishLines(): void {

@@ -6,6 +6,11 @@ export const MAX_LOG_LINE_LENGTH = 4000;
 /** Bounds the memory of a log whose lines are all long, to 4 MB. */
 export const MAX_LOG_LENGTH = 2_000_000;
 
+/** Hermes parses this many coloured lines in about 35 ms. Of a larger batch, the newest are kept. */
+export const MAX_BATCH_LINE_COUNT = 1000;
+/** stdout and stderr interleave, so the newest timestamp is among this many last lines. */
+const CURSOR_SEARCH_LINE_COUNT = 100;
+
 export const GAP_NOTICE = '… some lines may be missing here …';
 
 /** The newest timestamp, and how many lines have it: Podman gives one to each read. */
@@ -31,9 +36,6 @@ function keepNewestLines(lines: LogLine[]): LogLine[] {
   return lines.slice(startIndex);
 }
 
-/** stdout and stderr interleave, so the newest timestamp is among this many last lines. */
-const CURSOR_SEARCH_LINE_COUNT = 100;
-
 function findCursor(lines: LogLine[]): LogCursor | null {
   const timestamp = lines
     .slice(-CURSOR_SEARCH_LINE_COUNT)
@@ -53,6 +55,7 @@ export class LogBuffer {
   private lines: LogLine[] = [];
   private rawLines: string[] = [];
   private partialLine = '';
+  private hasDroppedLines = false;
   private nextId = 0;
   /** Set while a new stream repeats lines that the buffer already has. */
   private replay: (LogCursor & { hasOverlap: boolean }) | null = null;
@@ -68,9 +71,9 @@ export class LogBuffer {
     const rawLines = (this.partialLine + text).split('\n');
     this.partialLine = truncateLine(rawLines.pop() ?? '');
     rawLines.forEach(rawLine => this.rawLines.push(truncateLine(rawLine)));
-    // Trimming only at twice the limit keeps many small appends linear.
-    if (this.rawLines.length > 2 * MAX_LOG_LINE_COUNT) {
-      this.rawLines = this.rawLines.slice(-MAX_LOG_LINE_COUNT);
+    if (this.rawLines.length > MAX_BATCH_LINE_COUNT) {
+      this.rawLines = this.rawLines.slice(-MAX_BATCH_LINE_COUNT);
+      this.hasDroppedLines = true;
     }
   }
 
@@ -85,14 +88,15 @@ export class LogBuffer {
   readLines(): LogLine[] {
     const newLines: LogLine[] = [];
     let previousLevel = this.lines.at(-1)?.level ?? null;
-    for (const rawLine of this.rawLines.splice(0).slice(-MAX_LOG_LINE_COUNT)) {
+    for (const rawLine of this.rawLines.splice(0)) {
       const { timestamp, text, level } = parseLogLine(rawLine, previousLevel);
       if (this.skipReplayedLine(timestamp)) {
         continue;
       }
-      if (this.replay && !this.replay.hasOverlap) {
+      if (this.hasDroppedLines || this.replay?.hasOverlap === false) {
         newLines.push({ id: this.nextId++, timestamp: null, text: GAP_NOTICE, level: null });
       }
+      this.hasDroppedLines = false;
       this.replay = null;
       newLines.push({ id: this.nextId++, timestamp, text, level });
       previousLevel = level;
