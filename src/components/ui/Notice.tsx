@@ -7,7 +7,7 @@ import { radius, spacing, TONES, useTheme, type Tone } from '../../theme';
 import { describeError } from '../../utils/errors/describeError';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { Fill, Row } from './Row';
+import { Row } from './Row';
 
 interface Props {
   tone: Tone;
@@ -28,14 +28,14 @@ export function Notice({ tone, icon, title, message, isBanner, children }: Props
     <View role="alert" style={[styles.notice, !isBanner && styles.rounded, { backgroundColor }]}>
       <Row gap={spacing.md} style={styles.content}>
         <Icon icon={icon} color={TONES[tone].text} />
-        <Fill>
+        <View style={styles.texts}>
           <AppText variant="bodyStrong">{title}</AppText>
           {message ? (
             <AppText variant="detail" color="foregroundSecondary">
               {message}
             </AppText>
           ) : null}
-        </Fill>
+        </View>
       </Row>
       {children ? <Row>{children}</Row> : null}
     </View>
@@ -60,5 +60,6 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   rounded: { borderRadius: radius.field },
-  content: { flexGrow: 1, flexShrink: 1, flexBasis: 170, minHeight: 36 },
+  content: { flexGrow: 1, flexShrink: 1, minHeight: 36 },
+  texts: { flexShrink: 1, maxWidth: 440 },
 });
