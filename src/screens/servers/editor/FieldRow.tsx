@@ -8,7 +8,7 @@ import type { EditorForm } from './useServerEditor';
 
 interface Props {
   form: EditorForm;
-  /** The fields whose errors are shown below the row, where a sentence has room. */
+  /** The fields, left to right, whose errors are shown below the row, where a sentence has room. */
   names: (keyof ServerForm)[];
   children: ReactNode;
 }
@@ -16,13 +16,17 @@ interface Props {
 /** Fields side by side. They wrap when their `flexBasis` values do not fit. */
 export function FieldRow({ form, names, children }: Props): ReactNode {
   const { errors } = useFormState({ control: form.control, name: names });
-  const errorMessages = names.flatMap(name => errors[name]?.message ?? []);
   return (
     <View style={styles.container}>
       <Row style={styles.fields}>{children}</Row>
-      {errorMessages.map(message => (
-        <FieldError key={message} message={message} />
-      ))}
+      {names.map((name, index) => {
+        const message = errors[name]?.message;
+        return message ? (
+          <View key={name} style={index > 0 && styles.trailingError}>
+            <FieldError message={message} />
+          </View>
+        ) : null;
+      })}
     </View>
   );
 }
@@ -37,5 +41,6 @@ export const fieldWidths = StyleSheet.create({
 
 const styles = StyleSheet.create({
   container: { gap: 6 },
+  trailingError: { maxWidth: '100%', alignSelf: 'flex-end' },
   fields: { flexWrap: 'wrap', alignItems: 'flex-start', rowGap: spacing.md },
 });

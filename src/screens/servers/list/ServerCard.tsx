@@ -63,7 +63,8 @@ function ServerCardView({ server, status, isSwiped, onSwipe }: Props): ReactNode
           label: shortDetail ? `${label}, ${shortDetail}` : label,
         }))}
         onAccessibilityAction={handleAccessibilityAction}
-        onPress={() => openServer(server.id)}
+        // The release that ends a swipe must not count as a press.
+        onPress={isSwiped ? undefined : () => openServer(server.id)}
         onLongPress={showMenu}
       >
         {isCompact ? (
