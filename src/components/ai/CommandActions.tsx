@@ -22,6 +22,8 @@ interface Props {
   isEditing: boolean;
   /** Shares the row's width between the buttons. */
   isStretched: boolean;
+  /** Without their icons, Edit and Insert leave room for a risk badge beside them. */
+  hasSecondaryIcons: boolean;
   onToggleEditing(): void;
   onSent(): void;
 }
@@ -33,6 +35,7 @@ export function CommandActions({
   target,
   isEditing,
   isStretched,
+  hasSecondaryIcons,
   onToggleEditing,
   onSent,
 }: Props): ReactNode {
@@ -98,19 +101,20 @@ export function CommandActions({
     }
   });
 
+  const editIcon = isEditing ? Check : Pencil;
   const buttonStyle = isStretched && styles.stretchedButton;
   return (
     <Row>
       <Button
         label={isEditing ? 'Done' : 'Edit'}
-        icon={isEditing ? Check : Pencil}
+        icon={hasSecondaryIcons ? editIcon : undefined}
         isDisabled={isRunning || isInserting}
         onPress={onToggleEditing}
         style={buttonStyle}
       />
       <Button
         label="Insert"
-        icon={TextCursorInput}
+        icon={hasSecondaryIcons ? TextCursorInput : undefined}
         isDisabled={!canSend || isRunning}
         isLoading={isInserting}
         onPress={() => insertCommand()}

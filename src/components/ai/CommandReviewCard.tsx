@@ -36,6 +36,8 @@ interface Props extends ReviewOptions {
   replyStatus?: AssistantMessageStatus;
   /** Replaces the title row. The risk badge then moves below the command. */
   header?: ReactNode;
+  /** Styles the card as one of a screen's sections, instead of a panel of its own. */
+  isInSection?: boolean;
   notice?: ReactNode;
   /** Shown at the end of the card, such as the command's output. */
   children?: ReactNode;
@@ -50,13 +52,14 @@ function UnfinishedCommandCard({
   replyStatus,
   icon,
   header,
+  isInSection,
   notice,
   children,
   onClose,
 }: Props): ReactNode {
   const isStreaming = replyStatus === 'streaming';
   return (
-    <PanelCard isAccented={onClose !== undefined}>
+    <PanelCard isAccented={onClose !== undefined} isInSection={isInSection}>
       {header ?? (
         <PanelCardHeader
           title="Command"
@@ -112,7 +115,7 @@ function CompleteCommandCard({ isWide, ...props }: Props & { isWide: boolean }):
   }
 
   return (
-    <PanelCard isAccented={props.onClose !== undefined}>
+    <PanelCard isAccented={props.onClose !== undefined} isInSection={props.isInSection}>
       {header ?? (
         <PanelCardHeader
           title={title}
@@ -164,6 +167,7 @@ function CompleteCommandCard({ isWide, ...props }: Props & { isWide: boolean }):
           target={target}
           isEditing={isEditing}
           isStretched={!isWide}
+          hasSecondaryIcons={!props.isInSection}
           onToggleEditing={() => setIsEditing(!isEditing)}
           onSent={handleSent}
         />

@@ -46,6 +46,8 @@ const PURPOSES = {
 interface Props {
   serverId: string;
   target: CommandTarget;
+  /** A conversation that the screen already shows. */
+  excludedConversationId?: string;
 }
 
 interface SavedSheetProps {
@@ -69,7 +71,11 @@ function SavedConversationSheet({ savedConversation, ...sheetProps }: SavedSheet
 }
 
 /** A section that lists a server's past conversations, to reopen, continue or delete. */
-export function ConversationHistory({ serverId, target }: Props): ReactNode {
+export function ConversationHistory({
+  serverId,
+  target,
+  excludedConversationId,
+}: Props): ReactNode {
   const { conversations, platform } = useServices();
   const dialogs = useDialogs();
   const { list, error, reloadList } = useSavedConversations(serverId);
@@ -137,7 +143,7 @@ export function ConversationHistory({ serverId, target }: Props): ReactNode {
       </ErrorNotice>
     );
   }
-  const items = list?.items ?? [];
+  const items = list?.items.filter(({ id }) => id !== excludedConversationId) ?? [];
   const clearButton = (
     <Touchable
       aria-label="Delete all conversations"
@@ -163,7 +169,7 @@ export function ConversationHistory({ serverId, target }: Props): ReactNode {
         {!list && <ListRow title="Loading…" accessory={<Spinner />} />}
         {list && items.length === 0 && (
           <ListRow
-            title="No conversations yet"
+            title={list.items.length > 0 ? 'No other conversations' : 'No conversations yet'}
             subtitle="What you ask about this server is kept here, on this device only."
             icon={MessagesSquare}
             tone="neutral"

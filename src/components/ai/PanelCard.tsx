@@ -8,13 +8,22 @@ import { AppText, Card, Icon, IconButton, Row } from '../ui';
 /** Appended to a `#rrggbb` colour: 35% opacity. */
 const ACCENT_BORDER_ALPHA = '59';
 
-/** The rounded card around a command or a reply. `isAccented` marks the one that awaits the user. */
-export function PanelCard({
-  isAccented,
-  ...viewProps
-}: ViewProps & { isAccented?: boolean }): ReactNode {
+interface Props extends ViewProps {
+  /** Marks the card that awaits the user. */
+  isAccented?: boolean;
+  /** Gives the card the corners and the border of the sections around it. */
+  isInSection?: boolean;
+}
+
+/** The rounded card around a command or a reply. */
+export function PanelCard({ isAccented, isInSection, ...viewProps }: Props): ReactNode {
   const styles = useStyles();
-  return <Card style={[styles.card, isAccented && styles.accented]} {...viewProps} />;
+  return (
+    <Card
+      style={[styles.card, !isInSection && styles.floating, isAccented && styles.accented]}
+      {...viewProps}
+    />
+  );
 }
 
 interface HeaderProps {
@@ -57,7 +66,8 @@ export function PanelCardHeader({
 }
 
 const useStyles = createThemedStyles(colors => ({
-  card: { gap: 10, padding: 14, borderRadius: radius.pill, borderColor: colors.separator },
+  card: { gap: 10, padding: 14 },
+  floating: { borderRadius: radius.pill, borderColor: colors.separator },
   accented: { borderColor: colors.primaryGraphic + ACCENT_BORDER_ALPHA },
   header: { minHeight: 24 },
   titles: { flex: 1, flexWrap: 'wrap', justifyContent: 'space-between', rowGap: spacing.xs },

@@ -1,8 +1,8 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { SentRequest } from '../../services/ai/conversation/sentRequest';
-import { spacing, textVariants, TOUCH_TARGET } from '../../theme';
+import { textVariants, TOUCH_TARGET } from '../../theme';
 import { AppText, Icon, Row, Touchable } from '../ui';
 import { SentRequestSheet } from './SentRequestView';
 import { useDefaultProvider } from './useDefaultProvider';
@@ -10,8 +10,17 @@ import { useDefaultProvider } from './useDefaultProvider';
 /** Mostly below the line, so that it takes no touches from buttons above. */
 const HIT_SLOP = { top: 10, bottom: TOUCH_TARGET - textVariants.footnote.lineHeight - 10 };
 
+interface Props {
+  sentRequest: SentRequest | null;
+  /** The sentence up to the provider's name. */
+  prefix?: string;
+}
+
 /** Names the provider that receives requests, and opens the exact text of the last one. */
-export function PrivacyNotice({ sentRequest }: { sentRequest: SentRequest | null }): ReactNode {
+export function PrivacyNotice({
+  sentRequest,
+  prefix = 'Requests leave this device and go to',
+}: Props): ReactNode {
   const defaultProvider = useDefaultProvider();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const providerLabel =
@@ -19,16 +28,15 @@ export function PrivacyNotice({ sentRequest }: { sentRequest: SentRequest | null
   const notice = (
     <Row gap={6} style={styles.notice}>
       <Icon icon={CloudUpload} size={15} color="foregroundTertiary" />
-      <View style={styles.texts}>
-        <AppText variant="footnote" color="foregroundTertiary" style={styles.sentence}>
-          Requests leave this device and go to {providerLabel}
-        </AppText>
+      <AppText variant="footnote" color="foregroundTertiary" style={styles.sentence}>
+        {prefix} {providerLabel}
+        {sentRequest && ' · '}
         {sentRequest && (
           <AppText variant="footnoteStrong" color="primary">
             View what was sent
           </AppText>
         )}
-      </View>
+      </AppText>
     </Row>
   );
   if (!sentRequest) {
@@ -48,6 +56,5 @@ export function PrivacyNotice({ sentRequest }: { sentRequest: SentRequest | null
 
 const styles = StyleSheet.create({
   notice: { alignItems: 'flex-start' },
-  texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  sentence: { flexShrink: 1 },
+  sentence: { flex: 1 },
 });

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { useServices } from '../../hooks/useServices';
 import type { ShellDialect } from '../../services/ai/commandRisk';
 import type {
+  ConversationSession,
   MessageDraft,
   SessionState,
   SessionSubject,
@@ -38,14 +39,20 @@ export function useConversation({
   systemPrompt,
 }: ConversationOptions): ConversationController {
   const { createConversationSession } = useServices();
-  const prompts = useRequestPrompts();
-  const dialect = useShellDialect(serverId);
   const session = useMemo(
     () => createConversationSession({ serverId, purpose, savedConversation }),
     [createConversationSession, purpose, savedConversation, serverId],
   );
   useEffect(() => () => session.stopReply(), [session]);
+  return useConversationSession(session, systemPrompt);
+}
 
+/** Controls a conversation that a service owns, and that therefore outlives the component. */
+export function useConversationSession(
+  session: ConversationSession,
+  systemPrompt?: string,
+): ConversationController {
+  const prompts = useRequestPrompts();
   const actions = useMemo(() => {
     const options = { ...prompts, instructions: systemPrompt };
     return {
@@ -57,6 +64,7 @@ export function useConversation({
   }, [prompts, session, systemPrompt]);
 
   const { conversation, ...state } = useStore(session.store);
+  const dialect = useShellDialect(conversation.serverId);
   const lastMessage = conversation.messages.at(-1);
   const reply = lastMessage?.role === 'assistant' ? lastMessage : null;
   return { ...state, ...actions, messages: conversation.messages, reply, dialect };

@@ -10,7 +10,7 @@ import { AppError, hasErrorCode } from '../../../utils/errors/AppError';
 import type { LlmClient } from '../llm/types';
 import type { ProviderRegistry } from '../providers/ProviderRegistry';
 import type { ConversationArchive } from './ConversationArchive';
-import { prepareOutgoingText } from './outgoingText';
+import { prepareOutgoingText, type OutgoingText } from './outgoingText';
 import type { PreparedRequest, RequestOptions, RequestPreparer } from './RequestPreparer';
 import { buildSentRequest, type SentRequest } from './sentRequest';
 import { streamReply } from './streamReply';
@@ -36,8 +36,8 @@ export interface SessionSubject {
 
 export interface MessageDraft {
   text: string;
-  /** Raw server output. It is stripped, redacted and truncated before it is sent. */
-  attachment?: string;
+  /** Server output. It is stripped, redacted and truncated before it is sent, even if it was before. */
+  attachment?: string | OutgoingText;
   /** Names a new conversation in the history. Defaults to `text`. */
   title?: string;
 }
@@ -49,6 +49,18 @@ export interface SessionState {
   /** Why the last request failed, or null. */
   error: unknown;
   sentRequest: SentRequest | null;
+}
+
+function prepareAttachment(attachment: string | OutgoingText): OutgoingText {
+  if (typeof attachment === 'string') {
+    return prepareOutgoingText(attachment);
+  }
+  const { text, redactionCount, isTruncated } = prepareOutgoingText(attachment.text);
+  return {
+    text,
+    redactionCount: attachment.redactionCount + redactionCount,
+    isTruncated: attachment.isTruncated || isTruncated,
+  };
 }
 
 /** One open conversation. Every AI request of the app goes through `sendMessage`. */
@@ -130,7 +142,7 @@ export class ConversationSession {
 
   private createUserMessage(draft: MessageDraft): UserMessage {
     const content = prepareOutgoingText(draft.text);
-    const attachment = prepareOutgoingText(draft.attachment ?? '');
+    const attachment = prepareAttachment(draft.attachment ?? '');
     return {
       role: 'user',
       content: content.text.trim(),
