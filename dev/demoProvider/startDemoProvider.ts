@@ -1,6 +1,7 @@
 import { LLMock, type Fixture } from '@copilotkit/aimock';
 import { COMMAND_REPLIES } from './replies/commands';
 import { CONTAINER_LOG_REPLIES } from './replies/containerLogs';
+import { DIAGNOSIS_REPLIES } from './replies/diagnoses';
 import { EDITOR_REPLIES } from './replies/editor';
 import { EXPLANATION_REPLIES } from './replies/explanations';
 import { RECOMMENDATION_REPLIES } from './replies/recommendations';
@@ -23,6 +24,7 @@ For real answers, add a provider under Settings.`,
 
 /** The first match wins. */
 const REPLIES: Fixture[] = [
+  ...DIAGNOSIS_REPLIES,
   ...SNIPPET_REPLIES,
   ...RECOMMENDATION_REPLIES,
   ...COMMAND_REPLIES,

@@ -1,4 +1,5 @@
 import { getCommandNames } from 'just-bash';
+import { createDiagnosePrograms } from './commands/diagnose';
 import { createDiskPrograms } from './commands/disks';
 import { createDockerPrograms } from './commands/docker/createDockerPrograms';
 import { createEditorPrograms } from './commands/editor';
@@ -28,6 +29,7 @@ const PROGRAM_FACTORIES: ((machine: DemoMachine) => DemoPrograms)[] = [
   createDockerPrograms,
   createSystemdPrograms,
   createMetricPrograms,
+  createDiagnosePrograms,
   createTerminalPrograms,
   createWebStackPrograms,
   createSnippetPrograms,

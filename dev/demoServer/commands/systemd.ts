@@ -1,4 +1,5 @@
 import { format } from 'date-fns/format';
+import type { DemoHost } from '../demoHosts';
 import type { DemoMachine } from '../DemoMachine';
 import { DemoUnits } from './DemoUnits';
 import type { DemoUnit } from './DemoUnits';
@@ -42,6 +43,18 @@ function formatUnitStatus(unit: DemoUnit, process: DemoProcess): string {
   ]);
 }
 
+function formatUnitProperties({ state, username, commandLine }: DemoUnit): string {
+  return joinLines([
+    'Restart=no',
+    `Result=${state === 'failed' ? 'exit-code' : 'success'}`,
+    'NRestarts=0',
+    `ExecStart={ argv[]=${commandLine} }`,
+    'MemoryMax=infinity',
+    'LimitNOFILE=524288',
+    `User=${username}`,
+  ]);
+}
+
 function formatUnitList({ units }: DemoUnits, args: string[]): string {
   const stateFilter = args.includes('--failed') ? 'failed' : getOptionValue(args, '--state');
   const rows = units
@@ -63,14 +76,35 @@ function formatUnitList({ units }: DemoUnits, args: string[]): string {
   return joinLines(args.includes('--no-legend') ? lines : [header, ...lines, footer]);
 }
 
-function runSystemctl(units: DemoUnits, args: string[], process: DemoProcess): DemoOutput {
+function formatFailedUnits(units: DemoUnits, host: DemoHost, process: DemoProcess): string {
+  const reports = units.units
+    .filter(({ state }) => state === 'failed')
+    .map(unit => {
+      const log = formatJournal(units, host, ['-u', unit.name, '-n', '8'], process);
+      return `${formatUnitStatus(unit, process)}\n${log}`;
+    });
+  return reports.join('\n');
+}
+
+function runSystemctl(
+  units: DemoUnits,
+  host: DemoHost,
+  args: string[],
+  process: DemoProcess,
+): DemoOutput {
   const [verb = 'list-units', name] = listOperands(args, ['-t', '--type', '--state', '-n']);
   if (name === undefined) {
     return verb.startsWith('list-') ? formatUnitList(units, args) : '';
   }
+  if (verb === 'status' && getOptionValue(args, '--state')?.includes('failed')) {
+    return formatFailedUnits(units, host, process);
+  }
   const unit = units.findUnit(name);
   if (!unit) {
     return createFailure(`Unit ${name} could not be found.`, UNIT_NOT_FOUND);
+  }
+  if (verb === 'show') {
+    return formatUnitProperties(unit);
   }
   if (verb === 'status' || verb === 'is-active') {
     const stdout = verb === 'status' ? formatUnitStatus(unit, process) : `${unit.state}\n`;
@@ -93,23 +127,24 @@ function runSystemctl(units: DemoUnits, args: string[], process: DemoProcess): D
 
 function formatJournal(
   { journal }: DemoUnits,
-  hostName: string,
+  host: DemoHost,
   args: string[],
   process: DemoProcess,
 ): string {
   const unitName = getOptionValue(args, '-u', '--unit')?.replace(/\.service$/, '');
   const priorityOption = getOptionValue(args, '-p', '--priority') ?? 'info';
   const maxLevel = PRIORITY_LEVELS[priorityOption] ?? Number(priorityOption);
-  const lines = (args.includes('-k') ? [] : journal)
+  const isRestricted = host.sudoPolicy !== 'noPassword' && process.username !== 'root';
+  const lines = (args.includes('-k') || isRestricted ? [] : journal)
     .filter(({ unit }) => unitName === undefined || unit.name === unitName)
     .filter(({ priority }) => PRIORITY_LEVELS[priority] <= maxLevel)
     .slice(-Number(getOptionValue(args, '-n', '--lines') ?? journal.length))
     .map(({ unit, loggedAt, priority, message }) => {
       const text = colorText(process, PRIORITY_COLORS[priority], message);
-      const source = `${format(loggedAt, 'MMM dd HH:mm:ss')} ${hostName} ${unit.name}[${unit.pid}]`;
+      const source = `${format(loggedAt, 'MMM dd HH:mm:ss')} ${host.name} ${unit.name}[${unit.pid}]`;
       return getOptionValue(args, '-o', '--output') === 'cat' ? text : `${source}: ${text}`;
     });
-  return joinLines(lines.length > 0 ? lines : ['-- No entries --']);
+  return joinLines(lines.length > 0 || hasFlag(args, 'q') ? lines : ['-- No entries --']);
 }
 
 function formatSockets(units: DemoUnits, args: string[], { username }: DemoProcess): string {
@@ -158,9 +193,9 @@ export function createSystemdPrograms(machine: DemoMachine): DemoPrograms {
     return { ps };
   }
   return {
-    journalctl: (args, process) => formatJournal(units, machine.host.name, args, process),
+    journalctl: (args, process) => formatJournal(units, machine.host, args, process),
     ps,
     ss: (args, process) => formatSockets(units, args, process),
-    systemctl: (args, process) => runSystemctl(units, args, process),
+    systemctl: (args, process) => runSystemctl(units, machine.host, args, process),
   };
 }

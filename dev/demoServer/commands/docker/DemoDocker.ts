@@ -27,14 +27,7 @@ const STATES_BY_ACTION: Record<StateAction, ContainerState> = {
   restart: 'running',
 };
 
-const CONTAINER_COMMANDS = [
-  'logs',
-  'inspect',
-  'top',
-  'exec',
-  'rm',
-  ...Object.keys(STATES_BY_ACTION),
-];
+const CONTAINER_COMMANDS = ['logs', 'top', 'exec', 'rm', ...Object.keys(STATES_BY_ACTION)];
 
 const DISK_USAGE_LINES = [
   'TYPE            TOTAL   ACTIVE   SIZE      RECLAIMABLE',
@@ -80,6 +73,8 @@ export class DemoDocker {
         return this.listContainers(args);
       case 'stats':
         return this.listStats(args);
+      case 'inspect':
+        return this.inspectContainers(args);
       case 'run':
         return this.runContainer(args);
       case 'image':
@@ -102,7 +97,8 @@ export class DemoDocker {
         ? filteredStates.includes(state)
         : listsAll || (state !== 'exited' && state !== 'created'),
     );
-    const format = getOptionValue(args, '--format') ?? LIST_FORMAT;
+    const format =
+      getOptionValue(args, '--format') ?? (hasFlag(args, 'q') ? '{{.ID}}' : LIST_FORMAT);
     return renderTemplate(format, containers.map(buildListRecord));
   }
 
@@ -114,6 +110,19 @@ export class DemoDocker {
         : this.containers.filter(hasProcesses);
     const format = getOptionValue(args, '--format') ?? STATS_FORMAT;
     return renderTemplate(format, containers.map(buildStatsRecord));
+  }
+
+  private inspectContainers(args: string[]): DemoOutput {
+    const references = listOperands(args, VALUE_OPTIONS);
+    const unknownReference = references.find(reference => !this.findContainer(reference));
+    if (unknownReference) {
+      return createDaemonFailure(`No such container: ${unknownReference}`);
+    }
+    const records = references
+      .flatMap(reference => this.findContainer(reference) ?? [])
+      .map(buildInspectRecord);
+    const format = getOptionValue(args, '--format');
+    return format ? renderTemplate(format, records) : `${JSON.stringify(records, null, 4)}\n`;
   }
 
   private runOnContainer(
@@ -132,14 +141,9 @@ export class DemoDocker {
     if ((command === 'top' || command === 'exec') && container.state !== 'running') {
       return createDaemonFailure(`container ${container.id} is not running`);
     }
-    const format = getOptionValue(args, '--format');
     switch (command) {
       case 'logs':
         return printLogs(container, args, process);
-      case 'inspect':
-        return format
-          ? renderTemplate(format, [buildInspectRecord(container)])
-          : `${JSON.stringify([buildInspectRecord(container)], null, 4)}\n`;
       case 'rm':
         this.containers.splice(this.containers.indexOf(container), 1);
         return `${reference}\n`;
