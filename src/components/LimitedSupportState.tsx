@@ -6,7 +6,7 @@ import { Button, EmptyState } from './ui';
 
 interface Props {
   serverId: string;
-  featureName: 'Metrics' | 'Containers';
+  featureName: 'Metrics' | 'Containers' | 'AI diagnostics';
 }
 
 /** Replaces a tab that Windows servers do not have. */

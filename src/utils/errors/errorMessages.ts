@@ -1,6 +1,7 @@
 import { AI_ERROR_MESSAGES } from './messages/ai';
 import { CONNECTION_ERROR_MESSAGES } from './messages/connection';
 import { CONTAINER_ERROR_MESSAGES } from './messages/container';
+import { DIAGNOSE_ERROR_MESSAGES } from './messages/diagnose';
 import { EDITOR_ERROR_MESSAGES } from './messages/editor';
 import { FILE_ERROR_MESSAGES } from './messages/file';
 import { GENERAL_ERROR_MESSAGES } from './messages/general';
@@ -20,6 +21,7 @@ export const ERROR_MESSAGES = {
   ...AI_ERROR_MESSAGES,
   ...CONNECTION_ERROR_MESSAGES,
   ...CONTAINER_ERROR_MESSAGES,
+  ...DIAGNOSE_ERROR_MESSAGES,
   ...EDITOR_ERROR_MESSAGES,
   ...FILE_ERROR_MESSAGES,
   ...GENERAL_ERROR_MESSAGES,

@@ -1,0 +1,69 @@
+import { MAX_OUTGOING_LENGTH } from '../ai/conversation/outgoingText';
+import { allocateLengths, buildProbeReport } from './probeReport';
+import type { Probe, ProbeResult } from './types';
+
+function buildResult(stdout: string, keptPart?: Probe['keptPart']): ProbeResult {
+  const probe = { title: 'Probe', command: 'probe', keptPart };
+  return { probe, status: 'done', stdout, stderr: '', exitCode: 0, usedSudo: false };
+}
+
+function createLines(label: string) {
+  return Array.from({ length: 5000 }, (_, index) => `${label} number ${index}.`).join('\n');
+}
+
+test('passes on the share that a short output does not need', () => {
+  expect(allocateLengths([900, 20, 5000], 1000)).toEqual([490, 20, 490]);
+});
+
+test('fills the limit without exceeding it', () => {
+  const report = buildProbeReport([
+    buildResult(createLines('a')),
+    buildResult(createLines('b'), 'tail'),
+  ]);
+
+  expect(report.text).toHaveLength(MAX_OUTGOING_LENGTH);
+  expect(report.isTruncated).toBe(true);
+});
+
+test('keeps a short output whole between long ones', () => {
+  const outputs = [createLines('a'), '/dev/vda1 100% /', createLines('b')];
+
+  expect(buildProbeReport(outputs.map(output => buildResult(output))).text).toContain(
+    '/dev/vda1 100% /',
+  );
+});
+
+test('keeps the start of a table', () => {
+  const { text } = buildProbeReport([buildResult(createLines('row'))]);
+
+  expect(text).toContain('row number 0.');
+  expect(text).not.toContain('row number 4999.');
+});
+
+test('keeps the end of a log', () => {
+  const { text } = buildProbeReport([buildResult(createLines('entry'), 'tail')]);
+
+  expect(text).toContain('entry number 4999.');
+  expect(text).not.toContain('entry number 0.');
+});
+
+test('redacts a secret whose name is beyond the cut', () => {
+  const secret = 'q7'.repeat(100);
+  const log = `${createLines('old')}\nDB_PASSWORD=${secret}\n${'a newer line\n'.repeat(910)}`;
+
+  expect(buildProbeReport([buildResult(log, 'tail')]).text).not.toContain('q7q7');
+});
+
+test('tells the model that a denied probe is incomplete', () => {
+  const result: ProbeResult = { ...buildResult('4.0K /var'), status: 'denied' };
+
+  expect(buildProbeReport([result]).text).toContain(
+    'permission denied, so the output is incomplete',
+  );
+});
+
+test('repeated errors do not crowd out the output', () => {
+  const result = { ...buildResult('41G /var/tmp'), stderr: 'du: Permission denied\n'.repeat(2000) };
+
+  expect(buildProbeReport([result]).text).toContain('41G /var/tmp');
+});
