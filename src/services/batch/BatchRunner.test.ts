@@ -1,4 +1,5 @@
 import { seedSnippets } from '../../../dev/demoData/seedSnippets';
+import { DEMO_PASSWORD } from '../../../dev/demoServer/demoHosts';
 import { addDemoServer } from '../../../test/support/addDemoServer';
 import { runScripts, startPlan, startScripts } from '../../../test/support/batchRuns';
 import { createTestServices } from '../../../test/support/createTestServices';
@@ -90,6 +91,19 @@ describe('a run', () => {
     services.batchRunner.stopRun();
 
     expect(await run.waitForResults()).toMatchObject([{ status: 'stopped' }]);
+  });
+
+  test('reuses the sudo password of an open connection', async () => {
+    const { services, servers } = await createServices('sudo-password');
+    const requestPassword = jest
+      .spyOn(services.prompts, 'requestSudoPassword')
+      .mockResolvedValue(DEMO_PASSWORD);
+    await services.connections.connectServer(servers[0].id);
+
+    await runScripts(services, ['sudo true'], servers);
+    await runScripts(services, ['sudo true'], servers);
+
+    expect(requestPassword).toHaveBeenCalledTimes(1);
   });
 
   test('shows output without colours and redrawn progress', async () => {

@@ -6,12 +6,13 @@ import type {
   BatchRun,
   BatchTarget,
 } from '../../types/batchRun';
-import { AppError, hasErrorCode } from '../../utils/errors/AppError';
+import type { OsFamily } from '../../types/server';
+import { AppError } from '../../utils/errors/AppError';
 import { describeError } from '../../utils/errors/describeError';
 import type { CoreServices } from '../createCoreServices';
 import type { RemoteServices } from '../remote/createRemoteServices';
+import type { ScriptConnection } from '../remote/types';
 import type { SshServices } from '../ssh/createSshServices';
-import type { ServerConnection } from '../ssh/ServerConnection';
 import type { BatchHistory } from './BatchHistory';
 import {
   isUnfinished,
@@ -21,6 +22,7 @@ import {
   MAX_CONCURRENT_SERVERS,
 } from './batchRuns';
 import { LiveOutputs } from './LiveOutputs';
+import { PrefetchingConnection } from './PrefetchingConnection';
 import { runStep } from './runStep';
 
 type RunnerServices = Pick<
@@ -135,54 +137,56 @@ export class BatchRunner {
   private async runItems(
     run: BatchRun,
     target: BatchTarget,
-    connection: ServerConnection,
+    serverConnection: ScriptConnection,
     signal: AbortSignal,
   ): Promise<void> {
-    for (const item of listItems({ steps: run.steps, targets: [target] })) {
-      if (signal.aborted || !(await this.runItem(run, item, connection, signal))) {
-        return;
+    const connection = new PrefetchingConnection(serverConnection);
+    const osFamily = this.services.servers.findRecord(target.serverId)?.osFamily ?? 'linux';
+    const items = listItems({ steps: run.steps, targets: [target] });
+    for (let index = 0; index < items.length && !signal.aborted; index++) {
+      const { status, error } = await this.runItem(run, items[index], connection, osFamily, signal);
+      if (status !== 'ok' && (run.skipsAfterFailure || error?.code === 'connectionLost')) {
+        break;
+      }
+      // Only a success shows that the account has a shell. A forced command would run for each channel.
+      if (status === 'ok' && osFamily !== 'windows') {
+        connection.prefetchShells(items.length - index - 1);
       }
     }
+    connection.closeUnusedShells();
   }
 
-  /** Resolves whether the next item may run on this server. */
+  /** Resolves the outcome, and never rejects. */
   private async runItem(
     run: BatchRun,
     { target, step, result }: BatchItem,
-    connection: ServerConnection,
+    connection: ScriptConnection,
+    osFamily: OsFamily,
     signal: AbortSignal,
-  ): Promise<boolean> {
-    const {
-      platform: { clock },
-      servers,
-      remote,
-    } = this.services;
-    const osFamily = servers.findRecord(target.serverId)?.osFamily ?? 'linux';
+  ): Promise<Partial<BatchResult>> {
+    const { clock } = this.services.platform;
     const appendOutput = (text: string): void => this.liveOutputs.appendText(result.id, text);
     const startTime = clock.getMonotonicTime();
-    const finishItem = (outcome: Partial<BatchResult>): void => {
-      this.history.saveOutput(run.id, result.id, this.liveOutputs.finishOutput(result.id));
-      this.updateResults(run, [result], {
-        ...outcome,
-        durationMs: clock.getMonotonicTime() - startTime,
-      });
-    };
-
     this.updateResults(run, [result], { status: 'running', startedAt: clock.getTime() });
+    let outcome: Partial<BatchResult>;
     try {
-      const { exitCode } = await runStep(remote, connection, step, osFamily, {
+      const { exitCode } = await runStep(this.services.remote, connection, step, osFamily, {
         signal,
         timeoutMs: this.itemTimeoutMs,
         maxOutputBytes: 0,
         onStdout: appendOutput,
         onStderr: appendOutput,
       });
-      finishItem({ status: exitCode === 0 ? 'ok' : 'failed', exitCode });
-      return exitCode === 0 || !run.skipsAfterFailure;
+      outcome = { status: exitCode === 0 ? 'ok' : 'failed', exitCode };
     } catch (error) {
-      finishItem(describeFailure(error, signal));
-      return !run.skipsAfterFailure && !hasErrorCode(error, 'connectionLost');
+      outcome = describeFailure(error, signal);
     }
+    this.history.saveOutput(run.id, result.id, this.liveOutputs.finishOutput(result.id));
+    this.updateResults(run, [result], {
+      ...outcome,
+      durationMs: clock.getMonotonicTime() - startTime,
+    });
+    return outcome;
   }
 
   /** A result that has finished never changes again. */

@@ -155,7 +155,8 @@ export class SudoAuthenticator {
     }
   }
 
-  private getState(connection: ScriptConnection): SudoState {
+  private getState(scriptConnection: ScriptConnection): SudoState {
+    const connection = scriptConnection.baseConnection ?? scriptConnection;
     let state = this.states.get(connection);
     if (!state) {
       state = { password: null, runExclusive: pLimit(1) };

@@ -40,4 +40,10 @@ export interface ScriptResult {
 export type StreamName = 'stdout' | 'stderr';
 
 /** The part of a connection that scripts use. */
-export type ScriptConnection = Pick<ServerConnection, 'serverId' | 'openExec' | 'subscribeToClose'>;
+export interface ScriptConnection extends Pick<
+  ServerConnection,
+  'serverId' | 'openExec' | 'subscribeToClose'
+> {
+  /** The connection that this one wraps, whose sudo password it shares. */
+  readonly baseConnection?: ScriptConnection;
+}

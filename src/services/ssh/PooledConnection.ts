@@ -63,7 +63,15 @@ export class PooledConnection implements ServerConnection {
     return this.openSession(sshConnection => sshConnection.openShell(options, listener));
   }
 
-  openExec(command: string, listener: ChannelListener, options?: ExecOptions): Promise<SshChannel> {
+  async openExec(
+    command: string,
+    listener: ChannelListener,
+    options?: ExecOptions,
+  ): Promise<SshChannel> {
+    if (options?.isSpeculative) {
+      this.assertOpen();
+      return this.firstLogin.sshConnection.openExec(command, listener);
+    }
     return options?.isLongLived
       ? this.openSession(sshConnection => sshConnection.openExec(command, listener), options.signal)
       : this.openQueuedExec(command, listener, options?.signal);

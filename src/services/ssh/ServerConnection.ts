@@ -5,6 +5,8 @@ import type { ChannelListener, ShellOptions, SshChannel } from '../../types/ssh'
 export interface ExecOptions {
   /** Exempts a channel that stays open, such as a log stream, from the queue of short commands. */
   isLongLived?: boolean;
+  /** For a channel that may go unused: the session limit rejects it, without a wait or another login. */
+  isSpeculative?: boolean;
   /** Removes a command that has not started from the queue, which rejects with `cancelled`. */
   signal?: AbortSignal;
 }

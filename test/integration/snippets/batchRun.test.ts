@@ -93,6 +93,45 @@ test('uses one connection for all snippets of a server, and closes it', async ()
   await waitUntil(() => proxy.getOpenConnectionCount() === 0);
 });
 
+test('starts each snippet only after the previous one has ended', async () => {
+  const { services, server } = await createServices();
+
+  const results = await runScripts(
+    services,
+    ['true', 'sleep 0.2; echo late >late.txt', 'cat late.txt'],
+    [server],
+  );
+
+  expect(results[2].output).toBe('late');
+});
+
+describe('on a restricted server', () => {
+  let restrictedSshd: Sshd;
+
+  afterEach(() => restrictedSshd.stop());
+
+  async function runWithConfig(configLine: string) {
+    restrictedSshd = await startSshd({ extraConfig: [configLine] });
+    const services = await createTestServices({ sshTransport: createNodeSshTransport() });
+    const server = await addSshdServer(services, restrictedSshd);
+    return runScripts(services, ['true', 'true', 'true', 'true'], [server], {
+      skipsAfterFailure: true,
+    });
+  }
+
+  test('runs every snippet with a limit of one session', async () => {
+    const results = await runWithConfig('MaxSessions 1');
+
+    expect(results.map(result => result.status)).toEqual(['ok', 'ok', 'ok', 'ok']);
+  });
+
+  test('starts a forced command only once', async () => {
+    await runWithConfig('ForceCommand echo started >>starts.txt');
+
+    expect(restrictedSshd.readFile('starts.txt')).toBe('started\n');
+  });
+});
+
 describeIfAvailable(SUDO_REQUIREMENTS, 'with a sudo password', () => {
   let sudoSshd: Sshd;
 
@@ -108,9 +147,13 @@ describeIfAvailable(SUDO_REQUIREMENTS, 'with a sudo password', () => {
       .spyOn(services.prompts, 'requestSudoPassword')
       .mockResolvedValue(sudoSshd.password);
 
-    const results = await runScripts(services, ['sudo id -u', 'echo piped | sudo cat'], [server]);
+    const results = await runScripts(
+      services,
+      ['true', 'sudo id -u', 'echo piped | sudo cat'],
+      [server],
+    );
 
-    expect(results.map(result => result.output)).toEqual(['0', 'piped']);
+    expect(results.map(result => result.output)).toEqual(['', '0', 'piped']);
     expect(requestPassword).toHaveBeenCalledTimes(1);
   });
 });
