@@ -18,6 +18,7 @@ import {
   Sheet,
 } from '../../../components/ui';
 import { useCopyText } from '../../../hooks/useCopyText';
+import { useMeasuredWidth } from '../../../hooks/useMeasuredWidth';
 import { useOpenTerminal } from '../../../hooks/useOpenTerminal';
 import { useRecord } from '../../../hooks/useRecords';
 import { useServices } from '../../../hooks/useServices';
@@ -31,6 +32,9 @@ import { spacing } from '../../../theme';
 import type { BatchItem, BatchResult } from '../../../types/batchRun';
 import { STATUS_APPEARANCES } from './statusAppearance';
 import { useResultOutput } from './useResultOutput';
+
+/** The four buttons side by side, in points. */
+const MIN_SINGLE_ROW_WIDTH = 480;
 
 interface Props {
   item: BatchItem;
@@ -57,7 +61,9 @@ function ResultBody({ item, isSheet, onExplain, onRunAgain }: Props): ReactNode 
   const loadedOutput = useResultOutput(result.id);
   const output = loadedOutput ?? '';
   const resultText = formatResultText(result, output);
-  const buttonProps = { isCompact: !isSheet, style: isSheet && styles.sheetButton };
+  const [actionsWidth, handleActionsLayout] = useMeasuredWidth();
+  const hasTwoRows = isSheet || actionsWidth < MIN_SINGLE_ROW_WIDTH;
+  const buttonProps = { isCompact: !isSheet, style: hasTwoRows && styles.halfButton };
   return (
     <>
       {result.error && (
@@ -74,7 +80,7 @@ function ResultBody({ item, isSheet, onExplain, onRunAgain }: Props): ReactNode 
           isStreaming={isUnfinished(result)}
         />
       )}
-      <Row style={styles.actions}>
+      <Row onLayout={handleActionsLayout} style={styles.actions}>
         <Button
           {...buttonProps}
           label="Explain"
@@ -83,7 +89,7 @@ function ResultBody({ item, isSheet, onExplain, onRunAgain }: Props): ReactNode 
           isDisabled={!server || (resultText === '' && !result.exitCode)}
           onPress={() => onExplain(buildExplainAttachment(item, output))}
         />
-        {!isSheet && <Fill />}
+        {!hasTwoRows && <Fill />}
         <Button
           {...buttonProps}
           label="Copy"
@@ -158,5 +164,5 @@ const styles = StyleSheet.create({
   sheetBody: { gap: spacing.md },
   fullSheetBody: { flex: 1, padding: spacing.lg },
   actions: { flexWrap: 'wrap' },
-  sheetButton: { flexGrow: 1, flexBasis: '40%', paddingHorizontal: spacing.xs },
+  halfButton: { flexGrow: 1, flexBasis: '40%', paddingHorizontal: spacing.xs },
 });

@@ -32,9 +32,7 @@ const TargetRow = memo(function TargetRowView({
   return (
     <Row gap={CELL_GAP} style={[styles.cardRow, !isTable && styles.wrappedRow]}>
       <View style={isTable ? styles.serverColumn : styles.serverLine}>
-        <AppText variant="bodyStrong" numberOfLines={2}>
-          {target.name}
-        </AppText>
+        <AppText variant="bodyStrong">{target.name}</AppText>
         <AppText variant="footnote" color="foregroundTertiary" numberOfLines={1}>
           {target.hostname}
         </AppText>
