@@ -57,9 +57,11 @@ test('a drag scrolls back, and the button returns to the end', async ({ app }) =
 
   await app.dragFinger(center, { x: center.x, y: center.y + 200 });
   await expect.poll(() => readTerminalText(app)).not.toMatch(/^5000$/m);
-  await app.tapButton('Jump to end');
+  // Chromium can discard a tap that follows a fling.
+  await app.getButton('Jump to end').click();
 
   await waitForTerminalText(app, /^5000$/m);
+  await expect(app.getButton('Jump to end')).toBeHidden();
 });
 
 test('a long press copies output with its wrapped lines joined', async ({ app }) => {
