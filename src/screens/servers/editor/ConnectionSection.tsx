@@ -27,7 +27,7 @@ function HostnameField({ editor: { form, destinationInput } }: Props): ReactNode
     <TextField
       ref={field.ref}
       label="Hostname"
-      placeholder="Name or IP address"
+      placeholder="DNS name or IP"
       keyboardType="ascii-capable"
       value={field.value}
       isInvalid={fieldState.invalid}
@@ -101,7 +101,7 @@ export function ConnectionSection({ editor }: Props): ReactNode {
           options={OS_OPTIONS}
           value={osFamily.value}
           onChange={osFamily.onChange}
-          style={fieldWidths.narrow}
+          style={fieldWidths.osFamily}
         />
       </FieldRow>
       <FieldRow form={form} names={['hostname', 'port']}>
@@ -113,7 +113,7 @@ export function ConnectionSection({ editor }: Props): ReactNode {
           keyboardType="number-pad"
           selectTextOnFocus
           errorMessage={null}
-          style={fieldWidths.narrow}
+          style={fieldWidths.port}
         />
       </FieldRow>
       <JumpHostField editor={editor} />

@@ -1,12 +1,15 @@
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import Tag from 'lucide-react-native/icons/tag';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconButton, Row, SearchField, SegmentedControl } from '../../../components/ui';
 import { useLayout } from '../../../hooks/useLayout';
 import { spacing } from '../../../theme';
 import { TagChips } from '../TagChips';
 import type { ServerFilters } from './useServerFilters';
+
+/** In a narrower window, the filter button would cut the placeholder off. */
+const MIN_LONG_PLACEHOLDER_WINDOW_WIDTH = 360;
 
 function StatusControl({ filters }: { filters: ServerFilters }): ReactNode {
   return (
@@ -28,6 +31,7 @@ function StatusControl({ filters }: { filters: ServerFilters }): ReactNode {
 export function FilterBar({ filters }: { filters: ServerFilters }): ReactNode {
   const { isCompact } = useLayout();
   const [isExpanded, setIsExpanded] = useState(false);
+  const hasLongPlaceholder = useWindowDimensions().width >= MIN_LONG_PLACEHOLDER_WINDOW_WIDTH;
   const hasTags = filters.allTags.length > 0;
   const hasCollapsibleFilter =
     filters.selectedTags.length > 0 || (isCompact && filters.statusFilter !== 'all');
@@ -54,7 +58,7 @@ export function FilterBar({ filters }: { filters: ServerFilters }): ReactNode {
     <View style={styles.bar}>
       <Row gap={spacing.md}>
         <SearchField
-          placeholder="Search by name or hostname"
+          placeholder={hasLongPlaceholder ? 'Search by name or hostname' : 'Search servers'}
           value={filters.query}
           onChangeText={filters.setQuery}
           accessory={(isCompact || hasTags) && filterButton}
