@@ -6,6 +6,8 @@ import { RequestPipeline } from './RequestPipeline';
 const INITIAL_CHUNKS_IN_FLIGHT = 8;
 /** 8 MB: half of the SFTP channel's window, and the bound on a transfer's memory. */
 const MAX_CHUNKS_IN_FLIGHT = 256;
+/** Leaves room for the request's header, so that a write is one 32 KB SSH packet instead of two. */
+const WRITE_CHUNK_BYTES = SFTP_CHUNK_BYTES - 512;
 
 /** Byte offsets in an open file. `end` is exclusive. */
 interface RemoteRange {
@@ -86,7 +88,7 @@ export async function writeRemoteChunks(
     while (position < end || !pipeline.isEmpty) {
       if (position < end && !pipeline.isFull) {
         block = block.length > 0 ? block : await source.readBlock(position);
-        const chunk = block.subarray(0, SFTP_CHUNK_BYTES);
+        const chunk = block.subarray(0, WRITE_CHUNK_BYTES);
         const chunkEnd = position + chunk.length;
         pipeline.addRequest(sftp.writeChunk(handle, position, chunk).then(() => chunkEnd));
         block = block.subarray(chunk.length);
