@@ -159,7 +159,7 @@ export class BatchRunner {
   /** Resolves the outcome, and never rejects. */
   private async runItem(
     run: BatchRun,
-    { target, step, result }: BatchItem,
+    { step, result }: BatchItem,
     connection: ScriptConnection,
     osFamily: OsFamily,
     signal: AbortSignal,
