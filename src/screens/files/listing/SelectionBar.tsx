@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Button, Checkbox, Icon, Row, Touchable } from '../../../components/ui';
+import { AppText, Button, Checkbox, Fill, Icon, Row, Touchable } from '../../../components/ui';
 import { getContentSize } from '../../../services/files/listing/entryOrder';
 import { spacing } from '../../../theme';
 import { formatBytes } from '../../../utils/format';
@@ -52,14 +52,16 @@ export function SelectionBar({ view, actions, isWide }: Props): ReactNode {
     <View>
       <Row style={isWide ? styles.wideSummary : styles.summary}>
         {!isWide && <SelectAllCheckbox view={view} />}
-        <AppText variant="bodyStrong" numberOfLines={1} style={styles.count}>
-          {`${selectedEntries.length.toLocaleString('en')} of ${visibleEntries.length.toLocaleString('en')} selected`}
+        <Fill style={isWide && styles.wideCount}>
+          <AppText variant="bodyStrong" numberOfLines={1}>
+            {`${selectedEntries.length.toLocaleString('en')} of ${visibleEntries.length.toLocaleString('en')} selected`}
+          </AppText>
           {totalBytes > 0 && (
             <AppText variant="detail" color="foregroundTertiary">
-              &ensp;{formatBytes(totalBytes)}
+              {formatBytes(totalBytes)}
             </AppText>
           )}
-        </AppText>
+        </Fill>
         <Button
           label={isEmpty ? 'Done' : 'Clear'}
           accessibilityLabel={isEmpty ? 'Done' : 'Clear selection'}
@@ -97,7 +99,12 @@ export function SelectionBar({ view, actions, isWide }: Props): ReactNode {
 const styles = StyleSheet.create({
   summary: { minHeight: 52, paddingLeft: spacing.xs, paddingRight: spacing.sm },
   wideSummary: { minHeight: 56, paddingLeft: spacing.lg, paddingRight: spacing.md },
-  count: { flex: 1 },
+  wideCount: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
   stackedAction: {
     flexGrow: 1,
     flexShrink: 1,
