@@ -66,7 +66,7 @@ export function LogPane({ log, followStatus, onRetry, onExplain, ...search }: Pr
   const isTail = query === '' && matches.length >= LOG_TAIL_LINE_COUNT;
 
   function renderContent(): ReactNode {
-    if (error !== null && !lines?.length) {
+    if (error !== null && !lines?.some(line => line.timestamp !== null)) {
       return <ErrorState error={error} onRetry={onRetry} />;
     }
     if (lines === null) {

@@ -1,4 +1,5 @@
 import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { AppText, Row } from '../../../components/ui';
 import { parseLogTime, type LogLine } from '../../../services/containers/logs/logLine';
 import { createThemedStyles, spacing, type ColorName } from '../../../theme';
@@ -38,7 +39,7 @@ function LogRowView({ line, previousTimestamp, query }: Props): ReactNode {
   const textColor = getTextColor(line, levelPrefix !== undefined);
   const dateText = timestamp && formatNewDate(timestamp, previousTimestamp);
   return (
-    <>
+    <View>
       {dateText ? (
         <AppText variant="caption" color="foregroundTertiary" style={styles.date}>
           {dateText}
@@ -62,7 +63,7 @@ function LogRowView({ line, previousTimestamp, query }: Props): ReactNode {
           />
         </AppText>
       </Row>
-    </>
+    </View>
   );
 }
 

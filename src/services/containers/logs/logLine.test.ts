@@ -1,3 +1,5 @@
+import { generateKeyPairSync } from 'node:crypto';
+import { redactSecrets } from '../../ai/redaction';
 import { compareTimestamps, formatLogText, parseLogLine } from './logLine';
 
 const TIMESTAMP = '2027-01-08T16:53:12.235472863Z';
@@ -36,4 +38,12 @@ test('keeps the newest whole lines that fit', () => {
   const lines = ['one', 'two'].map((text, id) => ({ id, timestamp: TIMESTAMP, text, level: null }));
 
   expect(formatLogText(lines, 40)).toBe('2027-01-08T16:53:12.235Z two');
+});
+
+test('timestamps do not hide a private key from redaction', () => {
+  const { privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
+  const keyTexts = privateKey.export({ type: 'pkcs8', format: 'pem' }).toString().split('\n');
+  const lines = keyTexts.map((text, id) => ({ id, timestamp: TIMESTAMP, text, level: null }));
+
+  expect(redactSecrets(formatLogText(lines)).text).not.toContain(keyTexts[2]);
 });
