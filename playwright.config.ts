@@ -2,7 +2,11 @@ import { defineConfig } from '@playwright/test';
 import { findProgram } from './test/support/requirements';
 import { WINDOW_SIZES } from './test/e2e/support/windowSizes';
 
-const chromiumPath = process.env.CHROMIUM_PATH ?? findProgram('chromium') ?? undefined;
+const chromiumPath =
+  process.env.CHROMIUM_PATH ??
+  findProgram('chromium-headless-shell') ??
+  findProgram('chromium') ??
+  undefined;
 
 export default defineConfig({
   testDir: `${__dirname}/test/e2e`,
