@@ -46,9 +46,8 @@ export interface AppServices
     SyncServices,
     LockServices {}
 
-/** Creates the services of one App instance. Each feature receives the ones that it builds on. */
-export async function createAppServices(platform: PlatformServices): Promise<AppServices> {
-  const core = await createCoreServices(platform);
+/** Each feature receives the services that it builds on. */
+async function createFeatureServices(core: CoreServices): Promise<AppServices> {
   const ssh = await createSshServices(core);
   const base = { ...core, ...ssh, ...(await createRemoteServices({ ...core, ...ssh })) };
   const keys = await createKeyServices(base);
@@ -73,4 +72,15 @@ export async function createAppServices(platform: PlatformServices): Promise<App
   };
   // Sync starts last, when every collection is open.
   return { ...features, ...(await createSyncServices(core)) };
+}
+
+/** Creates the services of one App instance. A failure disposes those that already started. */
+export async function createAppServices(platform: PlatformServices): Promise<AppServices> {
+  const core = await createCoreServices(platform);
+  try {
+    return await createFeatureServices(core);
+  } catch (error) {
+    core.dispose();
+    throw error;
+  }
 }

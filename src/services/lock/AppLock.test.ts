@@ -1,4 +1,5 @@
 import { buildServer } from '../../../test/support/buildServer';
+import { createTestPlatform } from '../../../test/support/createTestPlatform';
 import { createTestServices } from '../../../test/support/createTestServices';
 
 const PASSCODE = '482913';
@@ -138,5 +139,61 @@ test.each(['rejected', 'unavailable'])(
     await expect(appLock.requestReset()).rejects.toThrow(result);
 
     expect((await createTestServices(platform)).appLock.isEnabled()).toBe(true);
+  },
+);
+
+test('locks when the app returns through the inactive state', async () => {
+  const { appLock, platform } = await enableLock();
+
+  platform.lifecycle.setActivity('background');
+  platform.clock.advanceTime(61_000);
+  platform.lifecycle.setActivity('inactive');
+
+  expect(appLock.store.getState().isLocked).toBe(true);
+});
+
+test('does not lock if turning it off finished in the background', async () => {
+  const { appLock, platform } = await enableLock();
+  platform.lifecycle.setActivity('background');
+  await appLock.replacePasscode(PASSCODE, null);
+
+  platform.clock.advanceTime(61_000);
+  platform.lifecycle.setActivity('active');
+
+  expect(appLock.store.getState().isLocked).toBe(false);
+});
+
+test('keeps the previous passcode when the new one cannot be stored', async () => {
+  const { appLock, platform } = await enableLock();
+  jest.spyOn(platform.keyValueStore, 'setItem').mockRejectedValue(new Error('disk full'));
+
+  await expect(appLock.replacePasscode(PASSCODE, '111222')).rejects.toThrow('disk full');
+
+  expect(await appLock.verifyPasscode(PASSCODE)).toBe(true);
+});
+
+describe.each(['{"passcodeHash":{"sa', '{"passcodeHash":{}}'])(
+  'with the damaged settings %s',
+  storedJson => {
+    let appLock;
+
+    beforeEach(async () => {
+      const platform = await createTestPlatform();
+      platform.biometrics.biometryType = 'faceId';
+      await platform.keyValueStore.setItem('settings.lock', storedJson);
+      ({ appLock } = await createTestServices(platform));
+    });
+
+    test('stays locked after a passcode', async () => {
+      await appLock.unlockWithPasscode(PASSCODE);
+
+      expect(appLock.store.getState().isLocked).toBe(true);
+    });
+
+    test('unlocks with biometrics', async () => {
+      await appLock.unlockWithBiometrics();
+
+      expect(appLock.store.getState().isLocked).toBe(false);
+    });
   },
 );

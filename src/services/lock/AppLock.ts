@@ -1,24 +1,15 @@
 import pLimit from 'p-limit';
-import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AppActivity } from '../../types/device';
 import type { PlatformServices } from '../../types/platformServices';
-import { requestLocalDataErasure } from '../storage/localDataErasure';
+import type { AppStorage } from '../storage/openStorage';
 import type { SettingsGroup } from '../storage/SettingsGroup';
 import { requireDeviceOwner } from './deviceOwner';
-import { hashPasscode, matchesPasscodeHash, passcodeHashSchema } from './passcodeHash';
+import { lockSettingsSchema, type LockSettings } from './lockSettings';
+import { hashPasscode, matchesPasscodeHash } from './passcodeHash';
 
 const ATTEMPTS_BEFORE_DELAY = 5;
 const ATTEMPT_DELAY_MS = 30_000;
-
-export const lockSettingsSchema = z.object({
-  /** Null while the lock is off. A damaged value fails to parse, and so never turns the lock off. */
-  passcodeHash: passcodeHashSchema.nullable().default(null),
-  timeoutSec: z.number().nonnegative().catch(60),
-  usesBiometrics: z.boolean().catch(true),
-  failedAttemptCount: z.number().catch(0),
-});
-type LockSettings = z.infer<typeof lockSettingsSchema>;
 
 interface LockState {
   isLocked: boolean;
@@ -31,15 +22,14 @@ interface LockState {
 /** Decides when the app is locked. All durations use the monotonic clock, which users cannot set. */
 export class AppLock {
   readonly store: StoreApi<LockState>;
+  readonly settings: SettingsGroup<LockSettings>;
   private readonly attemptQueue = pLimit(1);
 
   constructor(
-    readonly settings: SettingsGroup<LockSettings>,
-    private readonly platform: Pick<
-      PlatformServices,
-      'biometrics' | 'clock' | 'crypto' | 'keyValueStore'
-    >,
+    private readonly storage: Pick<AppStorage, 'openSettings' | 'requestErasure'>,
+    private readonly platform: Pick<PlatformServices, 'biometrics' | 'clock' | 'crypto'>,
   ) {
+    this.settings = storage.openSettings('lock', lockSettingsSchema);
     // A launch starts the full delay again, since a reboot resets the monotonic clock.
     this.store = createStore<LockState>(() => ({
       isLocked: this.isEnabled(),
@@ -52,16 +42,19 @@ export class AppLock {
     return this.settings.getValues().passcodeHash !== null;
   }
 
-  /** `inactive` is ignored, because the system's Face ID prompt causes it too. */
+  /** `inactive` does not start the timeout, because the system's Face ID prompt causes it too. */
   handleActivityChange(activity: AppActivity): void {
     const { isLocked, backgroundedAt } = this.store.getState();
     const currentTime = this.platform.clock.getMonotonicTime();
     if (activity === 'background' && this.isEnabled()) {
       this.store.setState({ backgroundedAt: backgroundedAt ?? currentTime });
-    } else if (activity === 'active' && backgroundedAt !== null) {
+    } else if (backgroundedAt !== null) {
       const hasTimedOut =
         currentTime - backgroundedAt >= this.settings.getValues().timeoutSec * 1000;
-      this.store.setState({ isLocked: isLocked || hasTimedOut, backgroundedAt: null });
+      this.store.setState({
+        isLocked: this.isEnabled() && (isLocked || hasTimedOut),
+        backgroundedAt: activity === 'active' ? null : backgroundedAt,
+      });
     }
   }
 
@@ -109,14 +102,25 @@ export class AppLock {
     }
     const passcodeHash =
       newPasscode === null ? null : await hashPasscode(this.platform.crypto, newPasscode);
-    await this.settings.updateValues({ passcodeHash });
+    await this.storePasscodeHash(passcodeHash);
     return true;
   }
 
   /** For a forgotten passcode. The caller restarts the app, which erases its local data and the lock. */
   async requestReset(): Promise<void> {
     await requireDeviceOwner(this.platform.biometrics, 'Erase Rackside’s data on this device');
-    await requestLocalDataErasure(this.platform.keyValueStore);
+    await this.storage.requestErasure();
+  }
+
+  /** A failed write restores the previous hash, which is the one that the next launch checks. */
+  private async storePasscodeHash(passcodeHash: LockSettings['passcodeHash']): Promise<void> {
+    const previousHash = this.settings.getValues().passcodeHash;
+    try {
+      await this.settings.updateValues({ passcodeHash });
+    } catch (error) {
+      this.settings.store.setState({ passcodeHash: previousHash });
+      throw error;
+    }
   }
 
   /** On a full device the count is kept in memory only, so that the owner can still unlock. */

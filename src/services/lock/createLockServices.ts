@@ -1,6 +1,6 @@
 import type { CoreServices } from '../createCoreServices';
 import type { RemoteServices } from '../remote/createRemoteServices';
-import { AppLock, lockSettingsSchema } from './AppLock';
+import { AppLock } from './AppLock';
 
 export interface LockServices {
   appLock: AppLock;
@@ -12,7 +12,7 @@ export async function createLockServices({
   remote,
   addCleanup,
 }: CoreServices & RemoteServices): Promise<LockServices> {
-  const appLock = new AppLock(storage.openSettings('lock', lockSettingsSchema), platform);
+  const appLock = new AppLock(storage, platform);
   addCleanup(platform.lifecycle.subscribe(activity => appLock.handleActivityChange(activity)));
   addCleanup(
     appLock.store.subscribe(({ isLocked }) => {

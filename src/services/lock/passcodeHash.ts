@@ -12,6 +12,9 @@ export const PASSCODE_LENGTH = 6;
 export const passcodeHashSchema = derivationParametersSchema.extend({ digest: z.string() });
 type PasscodeHash = z.infer<typeof passcodeHashSchema>;
 
+/** No passcode derives an empty digest. */
+export const UNMATCHABLE_HASH: PasscodeHash = { salt: 'AAAA', iterationCount: 1, digest: '' };
+
 export async function hashPasscode(crypto: WebCrypto, passcode: string): Promise<PasscodeHash> {
   const parameters = createDerivationParameters(crypto);
   return {

@@ -4,9 +4,18 @@ import { createStore } from 'zustand/vanilla';
 import type { StoreApi } from 'zustand/vanilla';
 import type { KeyValueStore } from '../../types/storage';
 
+function parseJsonOrNull(json: string): unknown {
+  try {
+    return JSON.parse(json);
+  } catch {
+    return null;
+  }
+}
+
 /**
  * Related device settings, stored as one unencrypted JSON item. They do not sync, and hold no
- * secret, hostname or path. Every field of `schema` needs a default.
+ * secret, hostname or path. Every field of `schema` needs a default, and an item that `schema`
+ * rejects loads as the defaults.
  */
 export class SettingsGroup<Values extends object> {
   readonly store: StoreApi<Values>;
@@ -18,7 +27,8 @@ export class SettingsGroup<Values extends object> {
     storedJson: string | undefined,
     private readonly keyValueStore: KeyValueStore,
   ) {
-    this.store = createStore(() => schema.parse(JSON.parse(storedJson ?? '{}')));
+    const storedValues = schema.safeParse(parseJsonOrNull(storedJson ?? '{}')).data;
+    this.store = createStore(() => storedValues ?? schema.parse({}));
   }
 
   getValues(): Values {

@@ -77,3 +77,16 @@ test('applies a local delete after a save that is still running', async () => {
 
   expect(await drafts.findRecord('a')).toBeUndefined();
 });
+
+test.each(['{"fontSize":1', 'null', '{"fontSize":"large"}'])(
+  'loads the defaults for the damaged settings %s',
+  async storedJson => {
+    const platform = await createTestPlatform();
+    await platform.keyValueStore.setItem('settings.editor', storedJson);
+    const schema = z.object({ fontSize: z.number().default(13) });
+
+    const settings = (await openStorage(platform)).openSettings('editor', schema);
+
+    expect(settings.getValues()).toEqual({ fontSize: 13 });
+  },
+);

@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 import type { PlatformServices } from '../../types/platformServices';
 import { LocalCollection } from './LocalCollection';
-import { eraseLocalDataIfRequested } from './localDataErasure';
+import { createErasableStores, eraseLocalDataIfRequested } from './localDataErasure';
 import { MasterKeyring } from './MasterKeyring';
 import { migrateDatabase } from './migrations';
 import { RecordCipher } from './RecordCipher';
@@ -27,21 +27,27 @@ export interface AppStorage {
     name: string,
     schema: z.ZodType<Values>,
   ): SettingsGroup<Values>;
+  /** The erasure itself runs at the next start, when no service holds data or can write tombstones. */
+  requestErasure(): Promise<void>;
 }
 
 export async function openStorage(platform: StoragePlatform): Promise<AppStorage> {
   await migrateDatabase(platform.database);
-  await eraseLocalDataIfRequested(platform.database, platform.keyValueStore);
+  await eraseLocalDataIfRequested(platform);
+  const { database, keyValueStore, requestErasure } = createErasableStores(platform);
+  const { clock } = platform;
   const keyring = await MasterKeyring.open(platform);
   const cipher = new RecordCipher(keyring);
-  const storedItems = await platform.keyValueStore.getAllItems();
+  const storedItems = await keyValueStore.getAllItems();
   return {
-    records: new RecordStore(new RecordTable(platform.database), cipher, platform.clock),
+    records: new RecordStore(new RecordTable(database), cipher, clock),
     secrets: new SecretCipher(keyring),
-    openLocalCollection: (type, schema) => new LocalCollection(type, schema, cipher, platform),
+    openLocalCollection: (type, schema) =>
+      new LocalCollection(type, schema, cipher, { database, clock }),
     openSettings: (name, schema) => {
       const key = `settings.${name}`;
-      return new SettingsGroup(key, schema, storedItems[key], platform.keyValueStore);
+      return new SettingsGroup(key, schema, storedItems[key], keyValueStore);
     },
+    requestErasure,
   };
 }
