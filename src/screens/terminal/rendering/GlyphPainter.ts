@@ -96,7 +96,8 @@ export class GlyphPainter {
 
   dispose(): void {
     this.clearCellPictures();
-    this.paragraphBuilder.dispose();
+    // The native builder has no `dispose`, although its type declares one.
+    this.paragraphBuilder.dispose?.();
     this.fonts.forEach(font => font.dispose());
   }
 

@@ -241,3 +241,13 @@ test('draws nothing but the cursor while idle', async () => {
 
   expect(contents.slice(1)).toEqual([null, null, null]);
 });
+
+test('disposes a renderer whose paragraph builder has no dispose method, as on iOS', async () => {
+  const {
+    JsiSkParagraphBuilderFactory,
+  } = require('@shopify/react-native-skia/lib/module/skia/web/JsiSkParagraphBuilderFactory');
+  jest.spyOn(JsiSkParagraphBuilderFactory.prototype, 'Make').mockReturnValue({});
+  const { renderer } = await createScene('$ ');
+
+  expect(() => renderer.dispose()).not.toThrow();
+});
