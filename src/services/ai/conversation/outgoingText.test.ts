@@ -33,6 +33,14 @@ test('redacts a private key that begins in the omitted part', () => {
   expect(text).not.toContain(key.split('\n').at(-4));
 });
 
+test('sends no part of a cut secret when redaction shortens the text', () => {
+  const { text } = prepareOutgoingText(
+    `API_TOKEN=${SECRET.repeat(6)}\n`.repeat(500) + 'ok\n'.repeat(30),
+  );
+
+  expect(text).not.toContain(SECRET);
+});
+
 test.each([100, 101, 102, 103])('does not split a surrogate pair at length %d', maxLength => {
   expect(() => encodeURIComponent(truncateMiddle('💾'.repeat(200), maxLength))).not.toThrow();
 });
