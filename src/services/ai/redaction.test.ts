@@ -175,6 +175,7 @@ describe('containsRedactionPlaceholder', () => {
     'login <REDACTED_TOKEN>',
     'curl https://a:%5BREDACTED%5D@b',
     'echo \\[redacted\\]',
+    'echo bob:REDACTED | chpasswd',
   ])('finds it in %j', command => {
     expect(containsRedactionPlaceholder(command)).toBe(true);
   });

@@ -45,7 +45,8 @@ export function redactSecrets(text: string): RedactionResult {
   return result;
 }
 
-/** Also recognizes the variants into which models rewrite the placeholder, such as `<REDACTED_TOKEN>`. */
+/** Also recognizes what models rewrite the placeholder to, such as `<REDACTED_TOKEN>` or `'REDACTED'`. */
 export function containsRedactionPlaceholder(text: string): boolean {
-  return /[[<]redacted[\w :-]{0,40}\\?[\]>]|%5Bredacted%5D/i.test(text);
+  const hasBrackets = /[[<]redacted[\w :-]{0,40}\\?[\]>]|%5Bredacted%5D/i.test(text);
+  return hasBrackets || /(["'=:]|-p)REDACTED\b/.test(text);
 }

@@ -1,7 +1,7 @@
 import type { SecretPattern } from './types';
 
-/** The arguments between a program and its password option. */
-const OTHER_ARGUMENTS = /(?: [^\n|;&]{0,200}?)? /.source;
+/** The arguments between a program and its password option, also over continued lines. */
+const OTHER_ARGUMENTS = /(?: (?:\\\r?\n|[^\n|;&]){0,200}?)?(?:[ \t]|\\\r?\n)/.source;
 
 /** The contents of a quoted argument, or an unquoted one. */
 const ARGUMENT_VALUE = /(?<=')[^'\r\n]+|(?<=")[^"\r\n]+|[^\s"'-][^\s"']*/.source;
@@ -27,7 +27,7 @@ export const COMMAND_LINE_PATTERNS: SecretPattern[] = [
     /-p/,
   ),
   createOptionPattern(
-    /(?:docker|podman|az|oc|cf|registry) login|mongo(?:sh|dump|restore|export|import)|useradd|usermod/,
+    /(?:docker|podman|az|oc|cf|registry) login|mongo(?:sh|dump|restore|export|import)|useradd|usermod|pihole/,
     /-p /,
   ),
   createOptionPattern(/(?:redis|valkey)-(?:cli|benchmark)/, /-a /),
@@ -44,6 +44,12 @@ export const COMMAND_LINE_PATTERNS: SecretPattern[] = [
   createOptionPattern(/smbclient|rpcclient|net/, /-U ?["']?[^\s%]{1,80}%/),
   createOptionPattern(/lftp/, /-u ["']?[^\s,]{1,80},/),
   createOptionPattern(/nmcli|mysqladmin/, /(?:password|wifi-sec\.psk) /),
+  createOptionPattern(/cmdkey|schtasks/, /\/pass:|\/[rR][pP] /),
+  createOperandPattern('openssl passwd', /openssl passwd (?:-(?:salt \S{1,40}|\w{1,4}) ){0,2}/),
+  createOperandPattern('password reset', /reset-admin-password |pihole setpassword /),
+  createOperandPattern('Vault', /vault (?:login|operator unseal) /),
+  createOperandPattern('net use', /net use (?:\S{1,2} )?\\\\\S{1,200} (?:\/\S{1,80} ){0,2}(?!\/)/),
+  createOperandPattern('chpasswd here-string', /chpasswd ?<<< ?["']?[\w.-]{1,40}:/),
   createOperandPattern('sshpass', /sshpass (?:-v )?-p ?/),
   createOperandPattern(
     'htpasswd',
@@ -63,7 +69,8 @@ export const COMMAND_LINE_PATTERNS: SecretPattern[] = [
   ),
   {
     name: 'chpasswd input',
-    pattern: /(\becho ["']?[\w.-]{1,40}:)([^\r\n|]{1,200}?)(?=["']? ?\| ?(?:sudo )?chpasswd)/g,
+    pattern:
+      /(\b(?:echo|printf) ["']?[\w.-]{1,40}:)([^\r\n|]{1,200}?)(?=["']? ?\| ?(?:sudo )?chpasswd)/g,
   },
   {
     name: 'password on stdin',

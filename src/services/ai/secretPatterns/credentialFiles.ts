@@ -24,6 +24,7 @@ export const CREDENTIAL_FILE_PATTERNS: SecretPattern[] = [
   { name: 'ipsec.secrets', pattern: /(: (?:PSK|EAP|XAUTH) ")([^"\r\n]+)/g },
   { name: 'snmpd.conf', pattern: /(^r[ow]community6? {1,40})(\S+)/gm },
   { name: 'redis.conf', pattern: /([:#] ?(?:requirepass|masterauth) "?)([^\s"]+)/g },
+  { name: 'Redis ACL', pattern: /(\b(?:set)?user \S{1,80} (?:on|off) [^\n>]{0,200}>)(\S+)/gi },
   { name: 'HAProxy login', pattern: /(\bstats auth [^\s:]{1,80}:|\binsecure-password )(\S+)/g },
   {
     name: 'Postfix sasl_passwd',

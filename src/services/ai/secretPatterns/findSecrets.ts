@@ -5,6 +5,7 @@ import { splitLines } from './lines';
 import { findNamedSecrets } from './namedValues';
 import { findPrivateKeys } from './privateKeys';
 import { PROTOCOL_PATTERNS } from './protocols';
+import { SENTENCE_PATTERNS } from './sentences';
 import type { SecretPattern, Span } from './types';
 import { isHarmlessValue } from './values';
 import { VENDOR_TOKEN_PATTERN } from './vendorTokens';
@@ -12,6 +13,7 @@ import { VENDOR_TOKEN_PATTERN } from './vendorTokens';
 const SECRET_PATTERNS = [
   VENDOR_TOKEN_PATTERN,
   ...PROTOCOL_PATTERNS,
+  ...SENTENCE_PATTERNS,
   ...COMMAND_LINE_PATTERNS,
   ...CREDENTIAL_FILE_PATTERNS,
 ];

@@ -14,7 +14,7 @@ interface NamedValueForm {
 
 const WORD_END =
   /\s|\\?["'`](?=[\s,;)\]}>]|$)|[,;)\]}]{1,4}(?=\s|$)|[,;&](?=[A-Za-z_ ]{2,24}=)|,"|\\n/g;
-const PHRASE_END = /[\r\n\t]| [ #;(]|[,;] ?(?=[\r\n]|$)|,? [\w.-]{1,40}[:=]| $/g;
+const PHRASE_END = /[\r\n\t]| [ #;(\\|&-]|[,;] ?(?=[\r\n]|$)|,? [\w.-]{1,40}[:=]| $/g;
 
 const NAMED_VALUE_FORMS: Record<string, NamedValueForm> = {
   'URL query': { prefix: /[?&]([\w.-]{1,80})=/g, terminator: /[\s&"'<>#]/g },
@@ -57,9 +57,10 @@ const NAMED_VALUE_FORMS: Record<string, NamedValueForm> = {
     prefix: /\b(?:name|key)"?: ?"?([\w.-]{1,80})"?,?\s{0,60}"?value"?: ?/gi,
     terminator: WORD_END,
   },
+  // grep, diff, pagers and editors put a file name, a sign or a line number before the line.
   'directive or table row': {
     prefix:
-      /^[ \t]{0,40}(?:(?:set|setenv|SetEnv|ENV|fastcgi_param|env) (?:-\w{1,3} )?\$?)?([\w.-]{1,80})[ \t]{1,40}(?=(?:"[^"\n]{1,512}"|[^\s=:]\S{0,512});?[ \t]{0,80}\r?$)/gm,
+      /^(?:[\w./-]{1,200}\.\w{2,5}:(?:\d{1,6}:)?| {0,8}\d{1,6}(?:[:\t ]| │)|[+-])?[ \t]{0,40}(?:(?:set|setenv|SetEnv|ENV|fastcgi_param|env) (?:-\w{1,3} )?\$?)?([\w.-]{1,80})[ \t]{1,40}(?=(?:"[^"\n]{1,512}"|[^\s=:]\S{0,512});?[ \t]{0,80}\r?$)/gm,
     terminator: WORD_END,
     resemblesProse: true,
   },
@@ -112,7 +113,7 @@ function readUnquotedValue(text: string, match: RegExpExecArray, form: NamedValu
   const context = text.slice(Math.max(0, match.index - LINE_START_CONTEXT_LENGTH), match.index);
   // `passwd:` starts the messages of that program, and a capital letter starts a sentence.
   const isSetting = LINE_START.test(context) && !/^((ch|g|ht|smb)?passwd|[A-Z][a-z]+)$/.test(name);
-  if (isSetting && /[:=]\s+$/.test(prefix)) {
+  if (isSetting && /(:\s|=)\s*$/.test(prefix)) {
     return { start, end: findTerminator(text, start, PHRASE_END) };
   }
   const isSentence = text[end] === ' ' || (!prefix.includes(':') && !isSetting);

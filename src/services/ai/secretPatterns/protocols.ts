@@ -1,7 +1,7 @@
 import type { SecretPattern } from './types';
-import { isPlainWord, looksGenerated } from './values';
+import { looksGenerated } from './values';
 
-/** Secrets in URLs, HTTP headers, SQL and sentences. */
+/** Secrets in URLs, HTTP headers, SQL and database logins. */
 export const PROTOCOL_PATTERNS: SecretPattern[] = [
   {
     name: 'URL password',
@@ -52,21 +52,12 @@ export const PROTOCOL_PATTERNS: SecretPattern[] = [
     pattern: /("(?:AUTH|auth)" (?:"\w{1,40}" )?"|\bAUTH PLAIN )([^\s"]{6,})/g,
   },
   {
-    name: 'password in a sentence',
-    pattern:
-      /(\b(?:password|passphrase|secret|token|api key)(?: is generated for \S{1,80}:| for \S{1,80} is:?| is:?| (?:was |has been )?(?:set|reset|changed) to:?) ["']?)([^\s"']{6,})/gi,
-    when: value => !isPlainWord(value) && /\d|[a-z][A-Z]/.test(value),
+    name: 'login at the redis-cli prompt',
+    pattern: /(:\d{2,5}(?:\[\d{1,2}\])?> auth (?:\S{1,80} )?)(\S+)/gi,
   },
   {
-    name: 'generated value after its name',
+    name: 'password argument of a database driver',
     pattern:
-      /(\b(?:password|secret|token|(?:api|access|secret|license|unseal|recovery) key(?: \d)?)(?: provided)?:? {1,40}["']?)([\w.+/=~-]{12,})/gi,
-    when: looksGenerated,
-  },
-  {
-    name: 'generated value alone below a command or a label that names a secret',
-    pattern:
-      /((?:password|secret|token|(?:api|private|master)[_ .-]?key|openssl rand|genkey|pwgen)[^\n=]{0,120}\n(?:(?:[^\n=]{0,80}:)?\r?\n)? {0,8})([\w.+/~!@#%^&*-]{12,4096}={0,2})(?=\r?\n|$)/gi,
-    when: looksGenerated,
+      /((?:\b(?:mysqli?(?:_connect)?|PDO)\( ?["'][^"'\n]{1,200}["'], ?|\.auth\()["'][^"'\n]{1,80}["'], ?["'])([^"'\n]+)/g,
   },
 ];

@@ -13,8 +13,8 @@ const QUALIFIER_SUFFIX =
   /(_(data|base|base64|b64|value|hash|plain|string|prod|production|staging|dev|old|new|confirmation)|_?\d{1,3})$/;
 
 const CERTAIN_NAMES = [
-  /(password|passwd|passwort|pass_?phrase|passcode|secret|token|credentials?|requirepass|masterauth|dockerconfigjson|dockercfg)$/,
-  /(^|_)((db|ssh|smtp|admin|user|store|key|root|bind)?(pass|pwd|pw)|psk|pepper|mnemonic)$/,
+  /(password|passwd|passwort|pass_?phrase|passcode|secret|token|credentials?|requirepass|masterauth|authtok|dockerconfigjson|dockercfg)$/,
+  /(^|_)((db|ssh|smtp|admin|user|store|key|root|bind|control|mail|ftp|ldap)?(pass|pwd|pw)|psk|pepper|mnemonic)$/,
   /(api|app|access|account|secret|private|priv|preshared|shared|master|signing|encryption|license|auth|client|unseal|subscription)_?key$/,
   /(auth|logged_in|nonce)_(key|salt)$/,
   /(^_|cli_|basic_|neo4j_)auth$|erlang_cookie$|seed_phrase$/,

@@ -9,6 +9,7 @@ const TOKEN_FORMATS: Record<string, RegExp> = {
   'AWS access key ID': /(?:AKIA|ASIA|ABIA|ACCA)[A-Z\d]{16}\b/,
   'Azure client secret': /[\w~.]{3}\dQ~[\w~.-]{31,34}/,
   Brevo: /x(?:key|smtp)sib-[\w-]{40,}/,
+  'Cloudflare Tunnel': /eyJhIjoi[\w+/=-]{60,}/,
   Databricks: /dapi[a-f\d]{32}/,
   DigitalOcean: /do[opr]_v1_[A-Za-z\d]{32,}/,
   Docker: /(?:dckr_[po]at_|SWMTKN-1-|SWMKEY-1-)[\w+/-]{20,}/,
