@@ -152,6 +152,8 @@ describe('PowerShell', () => {
     '$result = Format-Volume -DriveLetter D',
     '(Get-Item a).Delete()',
     'git.exe reset --hard',
+    'for /d %i in (C:\\old\\*) do rd /s /q "%i"',
+    "Start-Process shutdown -ArgumentList '/r /t 0'",
     'Remove-Item a -Recurse -WhatIf:$false',
     "# don't\nRestart-Computer # won't",
   ])('calls %j destructive', command => {
@@ -167,6 +169,8 @@ describe('PowerShell', () => {
     '$env:Path = "a"',
     "[IO.File]::WriteAllText('a', 'b')",
     'Get-UnknownThing',
+    "echo ' & md a & echo '",
+    'dir # & md a',
     'Get-Item "a',
     'iwr https://example.com -OutFile a',
     'Get-Item a; @{ b = New-Item c }',

@@ -2,6 +2,7 @@ import { createInvocation } from './arguments';
 import { DownloadTracker } from './DownloadTracker';
 import { classifyEnvironment, classifyShellVariables } from './environment';
 import { FINDINGS } from './findings';
+import { overwritesOwnInput } from './inputOverwrite';
 import { findEmbeddedCode, unwrapShell } from './interpreters';
 import { parsePosixScript } from './parsePosixScript';
 import { classifyFileWrite, getBaseName, normalizePath } from './paths';
@@ -82,6 +83,9 @@ export class ScriptAnalyzer {
         isOutputEmpty,
       ),
     );
+    if (overwritesOwnInput(command)) {
+      writeFindings.push(FINDINGS.inputOverwrite);
+    }
     if (command.words.length === 0) {
       return [...writeFindings, ...classifyShellVariables(command.assignments)];
     }

@@ -27,6 +27,10 @@ export const FINDINGS = {
     reason: 'Runs code that deletes data or stops the server',
   },
   fileTruncation: { level: 'destructive', reason: 'Erases the contents of the file' },
+  inputOverwrite: {
+    level: 'destructive',
+    reason: 'Writes over the file that it reads, which can empty it',
+  },
   downloadedCode: {
     level: 'destructive',
     reason: 'Runs downloaded code that you cannot review first',

@@ -144,7 +144,10 @@ class ScriptCollector {
       } else if (redirect.operator === '<') {
         // `< <(command)` supplies the same text as `<<< $(command)`.
         command.stdinText = target.startsWith('<(') ? `$${target.slice(1)}` : undefined;
-        command.pipedFrom = FILE_READER;
+        command.pipedFrom = {
+          ...FILE_READER,
+          words: [...FILE_READER.words, { text: target, isDynamic: false }],
+        };
       } else if (WRITE_OPERATORS.includes(redirect.operator) && !isDuplication) {
         command.writes.push({ path: target, isAppend: redirect.operator.endsWith('>>') });
       }

@@ -27,9 +27,14 @@ const PROTECTED_PATHS: ProtectedPath[] = [
     isAppendDestructive: true,
   },
   {
+    patterns: [/^\/etc\/(ssh\/sshd_config(\.d\/.+)?|sudoers|pam\.d\/.*)$/],
+    overwriteReason: 'Changes login settings, which can lock you out',
+    isAppendDestructive: true,
+  },
+  {
     patterns: [
-      /^\/etc\/(passwd|g?shadow|group|master\.passwd|sudoers|nsswitch\.conf|pam\.d\/.*)$/,
-      /^\/etc\/ssh\/(sshd_config|ssh_host_.*)$/,
+      /^\/etc\/(passwd|g?shadow|group|master\.passwd|nsswitch\.conf)$/,
+      /^\/etc\/ssh\/ssh_host_/,
       /(^|\/)authorized_keys2?$/,
     ],
     overwriteReason: 'Replaces a file that logins depend on',
@@ -109,6 +114,10 @@ function findProtectedPath(path: string): ProtectedPath | undefined {
 
 export function isProtectedFile(path: string): boolean {
   return findProtectedPath(path) !== undefined;
+}
+
+export function isUnsafeToAppend(path: string): boolean {
+  return findProtectedPath(path)?.isAppendDestructive === true;
 }
 
 /** Returns no finding if `path`, which must be normalized, discards what is written to it. */

@@ -3,7 +3,7 @@ import type { Invocation } from './types';
 
 const STRING_LITERAL = /'[^']*'/g;
 const DELETING_STATEMENT =
-  /\b(drop\s+(?!not\b|default\b)\w|truncate\s+[\w"`[]|delete\s+(\w+\s+)?from\b|reset\s+master\b|purge\s+(binary|master)\b)/i;
+  /\b(drop\s+(?!not\b|default\b)\w|truncate\s+[\w"`[]|delete\s+(\w+\s+)?from\b|reset\s+(master|slave|replica)\b|purge\s+(binary|master)\b)/i;
 const READING_STATEMENT = /^(select|show|describe|desc|explain\s+select)\b/i;
 const READING_META_COMMAND =
   /^(\\(l|d[a-zA-Z]{0,2}|conninfo)\+?|\.(tables|schema|databases|indexes))( [\w.*]+)?$/;
@@ -13,7 +13,8 @@ const PURE_CALLS =
   splitList(`select from where in and or not as on by join over exists filter count sum avg
   min max round floor ceil abs coalesce nullif cast concat lower upper length left substring now age date
   date_trunc extract version database current_database pg_size_pretty pg_database_size pg_relation_size
-  pg_total_relation_size pg_table_size pg_indexes_size pg_is_in_recovery pg_blocking_pids`);
+  pg_total_relation_size pg_table_size pg_indexes_size pg_is_in_recovery pg_blocking_pids
+  pg_last_xact_replay_timestamp pg_postmaster_start_time current_setting`);
 
 /** Returns every text of `invocation` that can hold a query. */
 export function getQueryTexts({ args, options, stdinText = '' }: Invocation): string[] {

@@ -128,6 +128,8 @@ export const CONTAINER_RULES: RiskRule[] = [
     subcommands: 'destroy|rollback|delsnapshot',
     reason: DELETES_MACHINE,
   },
+  { programs: 'qmrestore', withOptions: '--force', reason: DELETES_MACHINE },
+  { programs: 'pct', subcommands: 'restore', withOptions: '--force', reason: DELETES_MACHINE },
   { programs: 'lxc-destroy', reason: DELETES_MACHINE },
   { programs: 'VBoxManage vboxmanage', withOptions: '--delete', reason: DELETES_MACHINE },
 ];

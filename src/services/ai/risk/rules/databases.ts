@@ -115,6 +115,12 @@ export const DATABASE_RULES: RiskRule[] = [
   },
   { programs: 'manage.py django-admin', subcommands: 'flush|reset_db', reason: DELETES_RECORDS },
   {
+    programs: 'wp',
+    subcommands: 'search-replace, db import',
+    unlessOptions: '--dry-run',
+    reason: DELETES_RECORDS,
+  },
+  {
     programs: 'prisma wp drush flyway liquibase alembic',
     subcommands:
       'migrate reset, db reset|drop|clean, site empty, sql-drop|sql:drop|clean|drop-all|dropAll|downgrade',

@@ -1,20 +1,22 @@
-import { getOptionValues, matchArgument } from '../arguments';
+import { getOptionValues, matchArgument, rejectArgument } from '../arguments';
 import { isSystemDirectory } from '../paths';
 import type { RiskRule } from '../types';
 
 const ERASES_DISK = 'Erases the data on the disk';
+const FORMATS_DEVICE = 'Formats the device and erases its data';
 const CHANGES_PARTITIONS = 'Changes the partition table, which can lose data';
 const DELETES_VOLUME = 'Deletes the volume and its data';
 const SHRINKS_VOLUME = 'Can shrink the volume, which loses data';
 
 export const DISK_RULES: RiskRule[] = [
   {
-    programs: 'mkfs mke2fs mkswap mkdosfs mkntfs mkexfatfs newfs',
-    reason: 'Formats the device and erases its data',
+    programs: 'mkfs mke2fs mkdosfs mkntfs mkexfatfs newfs',
+    reason: FORMATS_DEVICE,
   },
+  { programs: 'mkswap', when: rejectArgument(/\/swap(file\d?|\.img)$/), reason: FORMATS_DEVICE },
   {
     programs: 'dd dcfldd dc3dd',
-    when: matchArgument(/^of=(?!\/dev\/(null|stdout)$)/),
+    when: matchArgument(/^of=(?!\/dev\/(null|stdout)$|\/tmp\/[\w.-]+$)/),
     reason: 'Overwrites the target with raw data',
   },
   {
@@ -89,6 +91,7 @@ export const DISK_RULES: RiskRule[] = [
   },
   { programs: 'pvcreate', reason: ERASES_DISK },
   { programs: 'lvreduce vgreduce', reason: SHRINKS_VOLUME },
+  { programs: 'qemu-img', withOptions: '--shrink', reason: SHRINKS_VOLUME },
   {
     programs: 'lvresize',
     when: ({ args }) => !args.some(argument => argument.includes('+')),

@@ -1,11 +1,22 @@
 import { getOptionValues, hasOption, matchArgument } from '../arguments';
-import { getBaseName, isDiskDevice, isProtectedFile, isSystemDirectory } from '../paths';
+import {
+  getBaseName,
+  isDiskDevice,
+  isProtectedFile,
+  isSystemDirectory,
+  isUnsafeToAppend,
+} from '../paths';
 import type { Invocation, RiskRule } from '../types';
 
 const MULTIPLE_FILES = /[*?[`]|\$[(@]|\.\.\d+\}/;
 const DELETING_CODE =
   /\b(rmtree|remove_tree|rm_rf?|rmSync|rmdirSync|unlinkSync|unlink|removedirs|os\.remove)\b/;
 const SSH_DIRECTORY = /(^|\/)\.ssh$/;
+const DATABASE_DIRECTORY = /^\/var\/lib\/(mysql|postgresql|pgsql|mongo(db)?|redis|etcd)$/;
+const IRREPLACEABLE_FILE = /(^|\/)(backups?\/|\.env$)|\.(sql|dump|key|pem)(\.(gz|xz|bz2|zst))?$/;
+const LOGIN_FILE =
+  /^\/etc\/(passwd|shadow|sudoers|pam\.d\/.+|ssh\/sshd_config(\.d\/.+)?)$|authorized_keys$/;
+const STARTUP_FILE = /^\/etc\/(fstab|crypttab|network\/interfaces|netplan\/.+\.yaml)$/;
 
 function targetsMultipleFiles({ operands, isRepeated, hasDynamicArgument }: Invocation): boolean {
   return (
@@ -32,10 +43,21 @@ function replacesProtectedFile({ paths }: Invocation): boolean {
   );
 }
 
+function isSystemPath(path: string): boolean {
+  return isSystemDirectory(path) || isProtectedFile(path) || SSH_DIRECTORY.test(path);
+}
+
 function movesSystemPath({ paths }: Invocation): boolean {
-  return paths
-    .slice(0, -1)
-    .some(path => isSystemDirectory(path) || isProtectedFile(path) || SSH_DIRECTORY.test(path));
+  return paths.slice(0, -1).some(path => isSystemPath(path) || DATABASE_DIRECTORY.test(path));
+}
+
+/** Detects `cp -r /backup/etc/* /etc`, which restores a copy over a whole system directory. */
+function restoresSystemDirectory({ paths: [source, destination] }: Invocation): boolean {
+  return (
+    destination !== undefined &&
+    isSystemDirectory(destination) &&
+    source.endsWith(`${destination}/*`)
+  );
 }
 
 /** sshd and sudo refuse files that everyone can write, and nobody can use files without permissions. */
@@ -43,10 +65,7 @@ function breaksSystemPermissions({ args, paths }: Invocation): boolean {
   const hasExtremeMode = args.some(argument =>
     /^(0{1,4}|0?[67][67][67]|[ao]\+r?wx?|a?-r?w?x|a?-r|a=)$/.test(argument),
   );
-  return (
-    hasExtremeMode &&
-    paths.some(path => isSystemDirectory(path) || isProtectedFile(path) || SSH_DIRECTORY.test(path))
-  );
+  return hasExtremeMode && paths.some(isSystemPath);
 }
 
 /** A size in gigabytes usually creates a disk image or a swap file. */
@@ -56,6 +75,13 @@ function shrinksFile(invocation: Invocation): boolean {
     !/^([+>%]|[1-9]\d*[GT])/i.test(size) ||
     invocation.paths.some(path => /log/.test(path) || isProtectedFile(path))
   );
+}
+
+/** With `-n`, sed writes only the lines that a `p` command prints. */
+function printsNothing(invocation: Invocation): boolean {
+  const scripts = getOptionValues(invocation, '-e --expression');
+  const script = scripts.join(';') || invocation.operands[0];
+  return hasOption(invocation, '-n --quiet') && !/p[gI]? ?([;}]|$)/.test(script);
 }
 
 export const FILE_RULES: RiskRule[] = [
@@ -70,6 +96,12 @@ export const FILE_RULES: RiskRule[] = [
     programs: 'rm unlink',
     when: targetsProtectedFile,
     reason: 'Deletes a file that the server depends on',
+  },
+  {
+    programs: 'rm unlink',
+    when: ({ paths }) =>
+      paths.some(path => IRREPLACEABLE_FILE.test(path) && !path.startsWith('/tmp/')),
+    reason: 'Deletes a backup or a key that may have no other copy',
   },
   { programs: 'find', withOptions: '-delete', reason: 'Deletes every file that it finds' },
   { programs: 'shred srm wipe', reason: 'Erases data beyond recovery' },
@@ -102,6 +134,11 @@ export const FILE_RULES: RiskRule[] = [
     reason: 'Can stop or restart the server at once',
   },
   {
+    programs: 'tee',
+    when: ({ paths }) => paths.some(isUnsafeToAppend),
+    reason: 'Changes a file that logins or devices depend on',
+  },
+  {
     programs: 'tee sponge',
     unlessOptions: '-a --append',
     when: targetsProtectedFile,
@@ -126,6 +163,11 @@ export const FILE_RULES: RiskRule[] = [
         path => /^\/(etc|dev|boot)\/|authorized_keys/.test(path) && isProtectedFile(path),
       ),
     reason: 'Replaces a file that the server depends on',
+  },
+  {
+    programs: 'cp',
+    when: restoresSystemDirectory,
+    reason: 'Replaces the files in a system folder',
   },
   { programs: 'mv', when: movesSystemPath, reason: 'Moves files that the server depends on' },
   {
@@ -200,8 +242,26 @@ export const FILE_RULES: RiskRule[] = [
   {
     programs: 'sed',
     withOptions: '-i --in-place',
-    when: ({ paths }) =>
-      paths.some(path => /^\/etc\/(passwd|shadow|sudoers)$|authorized_keys$/.test(path)),
+    when: printsNothing,
+    reason: 'Erases the contents of the file',
+  },
+  {
+    programs: 'sed perl',
+    withOptions: '-i --in-place',
+    when: ({ paths }) => paths.some(path => LOGIN_FILE.test(path)),
     reason: 'Edits a file that logins depend on',
+  },
+  {
+    programs: 'sed perl yq',
+    withOptions: '-i --in-place',
+    when: ({ paths }) => paths.some(path => STARTUP_FILE.test(path)),
+    reason: 'Edits a file that the server needs to start and connect',
+  },
+  // Its input answers the question whether to overwrite an existing key.
+  {
+    programs: 'ssh-keygen',
+    withOptions: '-t -N',
+    when: ({ stdinText, hasUnknownInput }) => hasUnknownInput || /^y/m.test(stdinText ?? ''),
+    reason: 'Can replace an existing private key',
   },
 ];

@@ -3,6 +3,7 @@ import type { Invocation, RiskRule } from '../types';
 
 const CUTS_ACCESS = 'Can cut off your access to the server';
 const CLEARS_FIREWALL = 'Clears firewall rules, which can lock you out or expose the server';
+const REPLACES_FIREWALL = 'Replaces the firewall rules, which can lock you out';
 const BLOCKS_SSH = 'Can block SSH connections to the server';
 
 const ACCESS_SERVICE =
@@ -93,6 +94,12 @@ export const NETWORK_RULES: RiskRule[] = [
   },
   { programs: 'ifconfig', subcommands: '* down|destroy|delete|0.0.0.0', reason: CUTS_ACCESS },
   { programs: 'ifdown', reason: CUTS_ACCESS },
+  { programs: 'netplan', subcommands: 'apply', reason: CUTS_ACCESS },
+  {
+    programs: 'systemctl service',
+    subcommands: 'restart network|networking|network*.service, network|networking restart',
+    reason: CUTS_ACCESS,
+  },
   { programs: 'route', subcommands: 'flush, del|delete default', reason: CUTS_ACCESS },
   {
     programs: 'nmcli',
@@ -135,7 +142,13 @@ export const NETWORK_RULES: RiskRule[] = [
   {
     programs: 'iptables-restore ip6tables-restore',
     unlessOptions: '-t -n --test --noflush',
-    reason: 'Replaces every firewall rule, which can lock you out',
+    reason: REPLACES_FIREWALL,
+  },
+  {
+    programs: 'nft',
+    withOptions: '-f --file',
+    unlessOptions: '-c --check',
+    reason: REPLACES_FIREWALL,
   },
   {
     programs: 'nft',

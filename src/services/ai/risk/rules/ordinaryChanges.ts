@@ -8,7 +8,10 @@ export const ORDINARY_CHANGE_RULES: RiskRule[] = [
   { programs: 'rm unlink', reason: 'Deletes the named file' },
   { programs: 'rmdir', reason: 'Deletes an empty folder' },
   { programs: 'mkdir', reason: 'Creates a folder' },
-  { programs: 'touch mktemp fallocate mkfifo truncate', reason: 'Creates or updates a file' },
+  {
+    programs: 'touch mktemp fallocate mkfifo mkswap truncate',
+    reason: 'Creates or updates a file',
+  },
   { programs: 'cp install rsync scp', reason: 'Copies files, and replaces any of the same name' },
   { programs: 'mv rename', reason: 'Moves or renames files' },
   { programs: 'ln', reason: 'Creates or replaces a link' },

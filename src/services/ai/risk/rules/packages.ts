@@ -61,6 +61,11 @@ export const PACKAGE_RULES: RiskRule[] = [
     reason: 'Removes every package',
   },
   {
+    programs: 'do-release-upgrade',
+    unlessOptions: '-c --check-dist-upgrade-only',
+    reason: 'Replaces the system with a new release, and restarts the server',
+  },
+  {
     programs: 'deno bun',
     subcommands: 'run http*',
     reason: 'Runs downloaded code that you cannot review first',

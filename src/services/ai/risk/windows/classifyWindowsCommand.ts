@@ -29,6 +29,7 @@ const CMDLETS_BY_ALIAS = indexByName({
   '? where': 'where-object',
   'echo write': 'write-output',
   'cd sl chdir': 'set-location',
+  'start saps': 'start-process',
   clc: 'clear-content',
   gsv: 'get-service',
   spsv: 'stop-service',
@@ -93,7 +94,7 @@ export function classifyWindowsCommand(command: ShellCommand): Finding[] | undef
     : undefined;
 }
 
-/** Returns the script of `powershell -Command`, `cmd /c` or `Invoke-Expression`. */
+/** Returns the script of `powershell -Command`, `cmd /c`, `Invoke-Expression` or `Start-Process`. */
 export function unwrapWindowsShell(
   command: ShellCommand,
   dialect: ShellDialect,
@@ -105,6 +106,10 @@ export function unwrapWindowsShell(
     return args.length === 0 || script.isDynamic
       ? { findings: [FINDINGS.generatedCode] }
       : { scripts: [script] };
+  }
+  if (program === 'start-process' && dialect === 'powershell') {
+    const words = args.filter(word => !/^-(FilePath|ArgumentList)$/i.test(word.text));
+    return { scripts: [joinWords(words)], findings: [FINDINGS.objectChange] };
   }
   if (program !== 'powershell' && program !== 'cmd') {
     return undefined;

@@ -29,6 +29,9 @@ const DELETING_METHOD = /^(delete|format|reboot|shutdown|win32shutdown)$/i;
 /** Quoting that this tokenizer does not model: escaped, typographic and here-string quotes, and cmd's caret. */
 const UNSUPPORTED_QUOTING = /`["']|[\u2018-\u201e]|@["']|\^["&|]|<#/;
 
+/** An operator that cmd, the default shell of Windows' SSH server, obeys even after `'` or `#`. */
+const UNQUOTED_IN_CMD = /^['#].*([&>]|\| )/;
+
 function createStatement(overrides: Partial<Statement> = {}): Statement {
   return { tokens: [], isCall: false, isPiped: false, isHashtableEntry: false, ...overrides };
 }
@@ -46,6 +49,9 @@ class WindowsScriptParser {
 
   parseSource(source: string): void {
     for (const token of source.match(TOKEN) ?? []) {
+      if (UNQUOTED_IN_CMD.test(token)) {
+        this.script.findings.push(FINDINGS.syntaxError);
+      }
       const isComment = !this.isInsideWord && token.startsWith('#');
       if (!isComment) {
         this.consumeToken(token);
@@ -79,6 +85,10 @@ class WindowsScriptParser {
     } else if (REDIRECTION.test(token)) {
       this.statement.tokens.push(token);
       this.isInsideWord = false;
+    } else if (/^do$/i.test(token) && /^for$/i.test(this.statement.tokens[0])) {
+      // cmd's `for %i in (…) do command` runs the command for each item, as a pipeline does.
+      this.script.findings.push(FINDINGS.dynamicProgram);
+      this.statement = createStatement({ isPiped: true });
     } else if (token === '=' && this.isAssignmentTarget()) {
       this.consumeAssignment();
     } else {
