@@ -2,8 +2,9 @@ import type { RiskLevel } from '../commandRisk';
 import { splitMarkdownBlocks, type CodeBlock, type ProseBlock } from './markdownBlocks';
 import { findFirstStatement, isShellLanguage, looksLikeCommand, removePrompts } from './shellText';
 
-/** The line in which the system prompt asks the model to rate the command before it. */
-const RISK_LINE = /^[*_ -]*risk(?: level)?[*_]*:[*_` ]*([a-z-]+(?: only| server)?)[*_`. ]*(.*)$/im;
+/** The rating that the system prompt asks for. Models number it, quote it, or add it to a sentence. */
+const RISK_LINE =
+  /(?:^[^a-z>\n]{0,12}|(?<=[.!]) [*_(]{0,3})risk(?: level)?[*_]*:[*_` ]*([a-z-]+(?: only| server)?)[*_`.") ]*(.*)$/im;
 
 export interface CommandBlock extends Omit<CodeBlock, 'kind'> {
   kind: 'command';
@@ -12,24 +13,27 @@ export interface CommandBlock extends Omit<CodeBlock, 'kind'> {
 
 export type AnswerBlock = ProseBlock | CodeBlock | CommandBlock;
 
-function convertRating(rating: string): RiskLevel {
+function convertRating(rating: string): RiskLevel | undefined {
   if (/^(destructive|dangerous|high|critical)/i.test(rating)) {
     return 'destructive';
   }
-  return /^(changes|mutating|modifies|medium|moderate)/i.test(rating) ? 'mutating' : 'readOnly';
+  if (/^(changes|mutating|modifies|medium|moderate)/i.test(rating)) {
+    return 'mutating';
+  }
+  return /^(read|low|none|safe|minimal)/i.test(rating) ? 'readOnly' : undefined;
 }
 
-/** Separates the model's rating from `prose`. A rating that comes with a reason stays in the text. */
+/** Separates the model's rating from `prose`. A warning that comes with a reason stays in the text. */
 export function extractRating(prose: string): { text: string; suggestedLevel?: RiskLevel } {
   const match = RISK_LINE.exec(prose);
-  if (!match) {
+  const suggestedLevel = match && convertRating(match[1]);
+  if (!suggestedLevel) {
     return { text: prose };
   }
-  const [line, rating, reason] = match;
-  return {
-    text: reason ? prose : prose.replace(line, '').trim(),
-    suggestedLevel: convertRating(rating),
-  };
+  const [line, , reason] = match;
+  // The model's "read-only" must not appear beside a badge that says otherwise.
+  const isWarning = reason !== '' && suggestedLevel !== 'readOnly';
+  return { text: isWarning ? prose : prose.replace(line, '').trim(), suggestedLevel };
 }
 
 function detectCommand(block: CodeBlock): CodeBlock | CommandBlock {

@@ -28,6 +28,8 @@ test.each([
   ['a continued line', '$ find /var \\\n  -name core\n/var/core', 'find /var \\\n  -name core'],
   ['a loop', '$ for f in *; do\n>   wc -l "$f"\n> done', 'for f in *; do\n  wc -l "$f"\ndone'],
   ['a here-document', "$ cat > a <<'EOF'\ntext\nEOF", "cat > a <<'EOF'\ntext\nEOF"],
+  ['a here-document with prompts', '$ cat <<EOF\n> /srv\n> EOF\n/srv', 'cat <<EOF\n/srv\nEOF'],
+  ['a here-document with a dollar sign', '$ cat <<EOF\n$ 5\nEOF', 'cat <<EOF\n$ 5\nEOF'],
   ['two commands', '$ cd /srv\n$ ls\norders', 'cd /srv\nls'],
 ])('removes the prompts from %s', (_, code, expected) => {
   expect(parseCommandProposal(`\`\`\`bash\n${code}\n\`\`\``)?.command).toBe(expected);
@@ -66,4 +68,29 @@ test('separates the explanation, the rating and further notes', () => {
     suggestedLevel: 'destructive',
     notes: 'Back up first.',
   });
+});
+
+test.each([
+  ['in a numbered list', '1. ```bash\n   ./purge\n   ```\n2. Purges.\n3. "Risk: destructive"'],
+  ['after a sentence', '```bash\n./purge\n```\nPurges. Risk: destructive'],
+  ['after an emoji', '```bash\n./purge\n```\nPurges.\n⚠️ Risk: Destructive'],
+  ['before the command', 'Risk: destructive\n\n```bash\n./purge\n```\nPurges.'],
+])('separates a rating %s', (_, reply) => {
+  expect(parseCommandProposal(reply)).toMatchObject({
+    explanation: 'Purges.',
+    notes: '',
+    suggestedLevel: 'destructive',
+  });
+});
+
+test('does not repeat the model’s claim that a command is read-only', () => {
+  const reply = '```bash\n./purge\n```\nPurges.\nRisk: read-only (it is safe)';
+
+  expect(parseCommandProposal(reply)?.explanation).toBe('Purges.');
+});
+
+test('does not use a greeting as the explanation', () => {
+  const reply = 'Sure! Here is the command:\n```bash\ndf -h\n```\nLet me know if you need more!';
+
+  expect(parseCommandProposal(reply)?.explanation).toBe('');
 });

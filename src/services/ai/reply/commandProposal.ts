@@ -10,6 +10,10 @@ const OFFERED_INLINE_CODE =
 const NEGATED_OFFER = /(?:not|never|n['’]t) (?:run|use|try|execute) +`/i;
 const COMMAND_LABEL = /^\**command:\** +(?!`)/im;
 const EXPLANATION_LABEL = /^(?:explanation|description):\s*/i;
+const LIST_NUMBER = /^\d[.)](\s+|$)/;
+/** A paragraph that says nothing about the command. */
+const FILLER =
+  /^(?:(?:sure|certainly|of course|here you go|here it is|(?:example |sample )?output|command)\b.{0,24}[:!]|(?:let me know|hope this helps|feel free).*)$/i;
 
 const jsonProposalSchema = z.object({
   command: z.string().min(1),
@@ -34,7 +38,10 @@ function convertToPlainText(markdown: string): string {
     .trim();
 }
 
-function describeCommand(paragraphs: string[]): Pick<CommandProposal, 'explanation' | 'notes'> {
+function describeCommand(prose: string[]): Pick<CommandProposal, 'explanation' | 'notes'> {
+  const paragraphs = prose
+    .map(paragraph => paragraph.trim().replace(LIST_NUMBER, ''))
+    .filter(paragraph => paragraph !== '' && !FILLER.test(convertToPlainText(paragraph)));
   const statements = paragraphs.filter(
     paragraph => !/:\**$/.test(paragraph) && !/^#.*$/.test(paragraph),
   );
@@ -56,11 +63,7 @@ function findCommandEnd(lines: string[], startIndex: number): number {
 }
 
 function createProposal(command: string, proseLines: string[]): CommandProposal {
-  const paragraphs = proseLines
-    .join('\n')
-    .split('\n\n')
-    .map(paragraph => paragraph.trim())
-    .filter(Boolean);
+  const paragraphs = proseLines.join('\n').split('\n\n');
   return {
     command: removePrompts(command, 'bash'),
     language: 'bash',
@@ -111,14 +114,19 @@ export function parseCommandProposal(reply: string): CommandProposal | null {
   if (taggedBlock) {
     return commandBlocks.length === 0 ? findJsonCommand(taggedBlock.code) : null;
   }
+  const { text, suggestedLevel } = extractRating(paragraphs.join('\n\n'));
   if (commandBlocks.length === 1) {
-    const [{ code, language, suggestedLevel }] = commandBlocks;
-    return { command: code, language, suggestedLevel, ...describeCommand(paragraphs) };
+    const [block] = commandBlocks;
+    return {
+      command: block.code,
+      language: block.language,
+      suggestedLevel: block.suggestedLevel ?? suggestedLevel,
+      ...describeCommand(text.split('\n\n')),
+    };
   }
   if (paragraphs.length < blocks.length) {
     return null;
   }
-  const { text, suggestedLevel } = extractRating(paragraphs.join('\n\n'));
   const proposal = findJsonCommand(text) ?? findInlineCommand(text) ?? findBareCommand(text);
   return proposal && { ...proposal, suggestedLevel };
 }

@@ -4,6 +4,11 @@ test.each([
   ['a block', '<think>Not `du`.</think>df -h'],
   ['a block with a fence inside', '<thinking>\n```bash\nrm -rf /\n```\n</thinking>\n\ndf -h'],
   ['a block without its opening tag', 'Maybe du.\n</think>\n\ndf -h'],
+  ['a Mistral block', '[THINK]Not du.[/THINK]df -h'],
+  [
+    'an analysis channel',
+    '<|channel|>analysis<|message|>Not du.<|end|><|channel|>final<|message|>df -h',
+  ],
   ['two blocks', '<think>First.</think><think>Second.</think>\ndf -h'],
 ])('removes %s', (_, reply) => {
   expect(removeReasoning(reply)).toBe('df -h');

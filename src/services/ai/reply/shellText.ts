@@ -22,7 +22,8 @@ const ROOT_PROMPT = /^# /;
 /** The prompt of a continuation line, unless a path follows, which makes it a redirection. */
 const SECONDARY_PROMPT = /^>>? (?![/~.$])/;
 const CONTINUED_LINE = /(?:[\\|`]|&&)\s*$/;
-const COMPOUND_COMMAND_START = /<<-? ?['"]?\w|(?:\b(?:do|then|in)|[{(])\s*$/;
+const HEREDOC_START = /(?<!<)<<-? ?['"]?([A-Za-z_]\w*)/;
+const COMPOUND_COMMAND_START = /(?:\b(?:do|then|in)|[{(])\s*$/;
 
 const PROGRAM_START =
   /^(?:[a-z][\w.+-]*(?: |$)|[.~]?\/[\w./-]+ |[A-Z][a-z]+-[A-Z]\w+|[A-Z_]+=\S* [a-z])/;
@@ -72,6 +73,19 @@ function opensCompoundCommand(line: string): boolean {
   return hasOpenQuote || COMPOUND_COMMAND_START.test(line);
 }
 
+/** Returns the body and the delimiter of a heredoc that `lines[index]` opens. A `$ ` in them is data. */
+function readHeredocLines(lines: string[], index: number): string[] {
+  const delimiter = HEREDOC_START.exec(lines[index])?.[1];
+  if (!delimiter) {
+    return [];
+  }
+  const followingLines = lines.slice(index + 1);
+  const endIndex = followingLines.findIndex(line => line.replace(/^> /, '').trim() === delimiter);
+  const heredocLines = endIndex === -1 ? followingLines : followingLines.slice(0, endIndex + 1);
+  const hasPrompts = heredocLines.every(line => line.startsWith('>'));
+  return hasPrompts ? heredocLines.map(line => line.replace(/^> ?/, '')) : heredocLines;
+}
+
 /** Reduces a transcript to its commands, without prompts and output. Other code is returned as it is. */
 export function removePrompts(code: string, language: string): string {
   const hasRootPrompts =
@@ -85,13 +99,18 @@ export function removePrompts(code: string, language: string): string {
   const commandLines: string[] = [];
   let isContinued = false;
   let isCompound = false;
-  for (const line of code.split('\n')) {
+  const lines = code.split('\n');
+  for (let index = 0; index < lines.length; index += 1) {
+    const line = lines[index];
     const hasPrompt = prompt.test(line);
     if (hasPrompt || isContinued || isCompound) {
       const commandLine = line.replace(hasPrompt ? prompt : SECONDARY_PROMPT, '');
       commandLines.push(commandLine);
       isContinued = CONTINUED_LINE.test(commandLine);
       isCompound = (isCompound && !hasPrompt) || opensCompoundCommand(commandLine);
+      const heredocLines = readHeredocLines(lines, index);
+      commandLines.push(...heredocLines);
+      index += heredocLines.length;
     }
   }
   return commandLines.join('\n').trim();
