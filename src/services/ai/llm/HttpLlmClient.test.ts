@@ -273,3 +273,20 @@ describe('listModels', () => {
     });
   });
 });
+
+describe('after HTTP 404', () => {
+  beforeEach(() => {
+    server.queueResponse({ status: 404, chunks: ['Not found'] });
+    server.queueReply('uptime');
+  });
+
+  test('adds /v1 to a path without a version', async () => {
+    await requestCompletion({ baseUrl: 'https://llm.example.com/api' });
+
+    expect(server.requests[1].url).toBe('https://llm.example.com/api/v1/chat/completions');
+  });
+
+  test('does not retry a path with a version', async () => {
+    expect(await requestCompletion()).toMatchObject({ outcome: 'providerNotFound' });
+  });
+});

@@ -3,7 +3,7 @@ import type { NetworkMonitor } from '../../../types/device';
 import type { HttpRequest, HttpStreamClient } from '../../../types/http';
 import { AppError, hasErrorCode } from '../../../utils/errors/AppError';
 import { parseJson } from '../parseJson';
-import { buildEndpointUrl, parseBaseUrl } from '../providers/baseUrl';
+import { addMissingVersion, buildEndpointUrl, parseBaseUrl } from '../providers/baseUrl';
 import { ANTHROPIC_PROTOCOL } from './anthropicProtocol';
 import { CompletionStreamParser } from './CompletionStreamParser';
 import { OPENAI_PROTOCOL } from './openAiProtocol';
@@ -29,13 +29,39 @@ function getProtocol({ kind }: LlmEndpoint): LlmProtocol {
   return kind === 'anthropic' ? ANTHROPIC_PROTOCOL : OPENAI_PROTOCOL;
 }
 
+/** A path such as `/api` may be complete, or lack its `/v1`. Only the server's answer tells which. */
+async function retryWithVersion<Result>(
+  endpoint: LlmEndpoint,
+  sendRequest: (endpoint: LlmEndpoint) => Promise<Result>,
+): Promise<Result> {
+  try {
+    return await sendRequest(endpoint);
+  } catch (error) {
+    const baseUrl = addMissingVersion(endpoint.baseUrl);
+    if (baseUrl === null || !hasErrorCode(error, 'providerNotFound', 'providerReplyInvalid')) {
+      throw error;
+    }
+    return sendRequest({ ...endpoint, baseUrl });
+  }
+}
+
 export class HttpLlmClient implements LlmClient {
   constructor(
     private readonly http: HttpStreamClient,
     private readonly network: NetworkMonitor,
   ) {}
 
-  async streamCompletion({
+  streamCompletion(request: CompletionRequest): Promise<StopReason> {
+    return retryWithVersion(request.endpoint, endpoint =>
+      this.requestCompletion({ ...request, endpoint }),
+    );
+  }
+
+  listModels(endpoint: LlmEndpoint, signal?: AbortSignal): Promise<string[]> {
+    return retryWithVersion(endpoint, candidate => this.requestModelPages(candidate, signal));
+  }
+
+  private async requestCompletion({
     endpoint,
     model,
     prompt,
@@ -75,7 +101,7 @@ export class HttpLlmClient implements LlmClient {
     return parser.endStream();
   }
 
-  async listModels(endpoint: LlmEndpoint, signal?: AbortSignal): Promise<string[]> {
+  private async requestModelPages(endpoint: LlmEndpoint, signal?: AbortSignal): Promise<string[]> {
     const protocol = getProtocol(endpoint);
     const headers = protocol.buildHeaders(endpoint.apiKey);
     const modelIds = new Set<string>();

@@ -5,7 +5,8 @@ import type { ProviderKind } from '../../../types/ai';
 const URL_PATTERN =
   /^(?:(https?):\/\/)?(\[[\da-f:.]+\]|[\w-]+(?:\.[\w-]+)*\.?)(?::(\d{1,5}))?(\/[^\s?#\\]*)?(\?[^\s#]*)?(?:#\S*)?$/i;
 /** Users often paste a whole endpoint from a curl example. */
-const ENDPOINT_SUFFIX = /\/(chat\/completions|messages|models)$/;
+const ENDPOINT_SUFFIX =
+  /\/(chat\/completions|responses|messages|models|api\/(chat|generate|tags))$/;
 const PRIVATE_IP_RANGES = ['private', 'loopback', 'linkLocal', 'uniqueLocal', 'carrierGradeNat'];
 const MAX_PORT = 65535;
 
@@ -64,6 +65,12 @@ export function parseBaseUrl(text: string): BaseUrl | null {
 export function formatBaseUrl({ origin, path, query }: BaseUrl, kind: ProviderKind): string {
   const needsVersion = kind === 'anthropic' ? !path.endsWith('/v1') : path === '';
   return `${origin}${path}${needsVersion ? '/v1' : ''}${query}`;
+}
+
+/** Returns `baseUrl` with `/v1` after its path, or null if the path already names a version. */
+export function addMissingVersion(baseUrl: string): string | null {
+  const hasVersion = /\/v\d/.test(parseBaseUrl(baseUrl)?.path ?? '');
+  return hasVersion ? null : buildEndpointUrl(baseUrl, '/v1');
 }
 
 /** Returns `baseUrl` itself if it is not a URL. */

@@ -22,6 +22,7 @@ test.each([
   ['\ufeff  HTTPS://LLM.Example.com:443/V1/ \r\n', 'https://llm.example.com/v1'],
   ['https://llm.example.com//v1/chat/completions', 'https://llm.example.com/v1'],
   ['llm.example.com', 'https://llm.example.com/v1'],
+  ['http://nas.local:11434/api/generate', 'http://nas.local:11434/v1'],
   ['192.168.1.20:11434', 'http://192.168.1.20:11434/v1'],
   ['https://llm.example.com/v1beta/openai/', 'https://llm.example.com/v1beta/openai'],
 ])('normalizes the base URL %j', (baseUrl, expected) => {
