@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { buildProvider } from '../../../test/support/buildProvider';
 import { createAiTestServices, createMockTarget } from '../../../test/support/createAiTestServices';
 import { renderWithServices } from '../../../test/support/renderWithServices';
 import type { AiProvider } from '../../types/ai';
@@ -115,4 +116,20 @@ test('shows the instructions among what was sent', async () => {
   await pressButton(/View what was sent/);
 
   expect(screen.getByText(llm.getLastBody().messages[0].content)).toBeOnTheScreen();
+});
+
+test('names the next recipient after the user changes the provider', async () => {
+  const { services, llm, sendQuestion } = await renderPanel();
+  const otherProvider = buildProvider('https://other.example.com/v1', {
+    id: 'other',
+    label: 'Other AI',
+  });
+  llm.queueReply('df -h');
+  await sendQuestion();
+  await screen.findByText('Review command');
+
+  await act(() => services.aiProviders.records.saveRecord(otherProvider));
+  await act(() => services.aiProviders.setDefaultProvider(otherProvider.id));
+
+  expect(screen.getByText(/go to Other AI. The last request went to Test AI/)).toBeVisible();
 });

@@ -23,13 +23,14 @@ export function PrivacyNotice({
 }: Props): ReactNode {
   const defaultProvider = useDefaultProvider();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const providerLabel =
-    sentRequest?.recipient.label ?? defaultProvider?.label ?? 'your AI provider';
+  const lastLabel = sentRequest?.recipient.label;
+  const nextLabel = defaultProvider?.label ?? lastLabel ?? 'your AI provider';
   const notice = (
     <Row gap={6} style={styles.notice}>
       <Icon icon={CloudUpload} size={15} color="foregroundTertiary" />
       <AppText variant="footnote" color="foregroundTertiary" style={styles.sentence}>
-        {prefix} {providerLabel}
+        {prefix} {nextLabel}
+        {sentRequest && lastLabel !== nextLabel && `. The last request went to ${lastLabel}`}
         {sentRequest && ' · '}
         {sentRequest && (
           <AppText variant="footnoteStrong" color="primary">
