@@ -80,6 +80,14 @@ export async function startSshDaemon(account: SshAccount, options: DaemonOptions
     return processIds.length;
   }
 
+  /** Returns the command line of each process that a connection has started and that still runs. */
+  function listSessionProcesses(): string[] {
+    return listDaemonProcessIds([daemon.pid!], account)
+      .filter(processId => processId !== daemon.pid)
+      .map(processId => readProcessFile(processId, 'cmdline').replaceAll('\0', ' ').trim())
+      .filter(commandLine => commandLine !== '');
+  }
+
   /** Ends the server and every process of its sessions, and removes the account's files. */
   async function stop() {
     process.off('exit', killProcesses);
@@ -93,5 +101,5 @@ export async function startSshDaemon(account: SshAccount, options: DaemonOptions
     await stop();
     throw new Error(`${program} did not start (the README lists the test programs):\n${log}`);
   }
-  return { getLog: () => log, stop };
+  return { getLog: () => log, listSessionProcesses, stop };
 }
