@@ -13,13 +13,14 @@ const PLAIN_REPLY = `Nothing stands out. To watch the load for a while:
 uptime; sleep 600
 \`\`\``;
 
+/** The trailing spaces keep the reply streaming until the test stops it. */
 const SLOW_REPLY = `## Critical: eu-central-production-order-events-consumer-for-reports-12 is down
 Its port is taken by another process.
 > bind() to 0.0.0.0:8080 failed (98: Address already in use)
 \`\`\`bash
 sudo ss -tlnp
 \`\`\`
-${' '.repeat(5000)}`;
+${' '.repeat(50_000)}`;
 
 /** Captures once `text` is on screen, after scrolling to it. */
 async function captureText(app: PreviewApp, text: string | RegExp, name: string) {

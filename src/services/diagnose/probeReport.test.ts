@@ -67,3 +67,9 @@ test('repeated errors do not crowd out the output', () => {
 
   expect(buildProbeReport([result]).text).toContain('41G /var/tmp');
 });
+
+test('measures a share after redaction', () => {
+  const log = `API_TOKEN=${'q7'.repeat(20)} was refused\n`.repeat(900);
+
+  expect(buildProbeReport([buildResult(log, 'tail')]).text).toHaveLength(MAX_OUTGOING_LENGTH);
+});

@@ -8,6 +8,8 @@ import type { Probe, ProbeResult, ProbeStatus } from './types';
 
 /** A few lines. `du` repeats its error for every directory that it cannot read. */
 const MAX_STDERR_LENGTH = 240;
+/** Redacted but never sent, because a secret that the excerpt cuts in two is not recognized. */
+const REDACTION_MARGIN_LENGTH = 4000;
 const OMISSION_MARKER = '[… more omitted …]';
 const SECTION_SEPARATOR = '\n\n';
 
@@ -47,9 +49,16 @@ function truncateOutput(text: string, maxLength: number, keptPart: Probe['keptPa
     : text.slice(0, keptLength).replace(/[\ud800-\udbff]$/, '') + OMISSION_MARKER;
 }
 
-/** Keeps enough of both ends for one probe to fill the whole report from either. */
-function redactOutput(output: string): string {
-  return prepareOutgoingText(output, 2 * MAX_OUTGOING_LENGTH).text.trimEnd();
+/** Redaction is slow on Hermes, so this reads only enough of `output` to return `minLength` characters. */
+function redactOutput(output: string, minLength: number, keptPart: Probe['keptPart']): string {
+  const requiredLength = minLength + REDACTION_MARGIN_LENGTH;
+  for (let excerptLength = requiredLength; excerptLength < output.length; excerptLength *= 2) {
+    const { text } = prepareOutgoingText(truncateOutput(output, excerptLength, keptPart), Infinity);
+    if (text.length >= requiredLength) {
+      return truncateOutput(text, text.length - REDACTION_MARGIN_LENGTH, keptPart).trimEnd();
+    }
+  }
+  return prepareOutgoingText(output, Infinity).text.trimEnd();
 }
 
 function formatSectionHeader({ probe, status, stderr, usedSudo }: ProbeResult): string {
@@ -57,7 +66,7 @@ function formatSectionHeader({ probe, status, stderr, usedSudo }: ProbeResult): 
   const lines = [
     note ? `# ${probe.title} (${note})` : `# ${probe.title}`,
     `${usedSudo ? 'root' : ''}$ ${probe.command}`,
-    truncateOutput(redactOutput(stderr), MAX_STDERR_LENGTH, 'head'),
+    truncateOutput(redactOutput(stderr, MAX_STDERR_LENGTH, 'head'), MAX_STDERR_LENGTH, 'head'),
   ];
   return `${lines.filter(Boolean).join('\n')}\n`;
 }
@@ -65,7 +74,14 @@ function formatSectionHeader({ probe, status, stderr, usedSudo }: ProbeResult): 
 /** Returns the redacted text that the model receives, in which no probe can crowd out another. */
 export function buildProbeReport(results: ProbeResult[]): OutgoingText {
   const headers = results.map(formatSectionHeader);
-  const outputs = results.map(result => redactOutput(result.stdout) || '(no output)');
+  const estimatedLengths = allocateLengths(
+    results.map(({ stdout }) => stdout.length),
+    MAX_OUTGOING_LENGTH,
+  );
+  const outputs = results.map(
+    ({ probe, stdout }, index) =>
+      redactOutput(stdout, estimatedLengths[index], probe.keptPart) || '(no output)',
+  );
   const maxLengths = allocateLengths(
     outputs.map(output => output.length),
     MAX_OUTGOING_LENGTH - headers.join(SECTION_SEPARATOR).length,
@@ -79,6 +95,6 @@ export function buildProbeReport(results: ProbeResult[]): OutgoingText {
   return {
     text,
     redactionCount: text.split(REDACTION_PLACEHOLDER).length - 1,
-    isTruncated: outputs.some((output, index) => output.length > maxLengths[index]),
+    isTruncated: text.includes(OMISSION_MARKER),
   };
 }

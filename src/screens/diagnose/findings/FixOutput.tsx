@@ -61,9 +61,9 @@ function CollapsibleOutput({ output }: { output: string }): ReactNode {
 export function FixOutput({ run, wasEdited, canExplain, onStop, onExplain }: Props): ReactNode {
   const { command, status, output, exitCode, error } = run;
   const { label, icon, color } = OUTCOMES[exitCode ? 'failed' : status];
-  const outcome = exitCode === undefined ? label : `${label} · exit code ${exitCode}`;
+  const outcome = exitCode === undefined ? label : `Exit code ${exitCode}`;
   const isRunning = status === 'running';
-  useAnnouncement(outcome);
+  useAnnouncement(label);
   return (
     <>
       <Separator />

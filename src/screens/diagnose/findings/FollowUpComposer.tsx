@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { PromptComposer } from '../../../components/ai/PromptComposer';
 import { useConversationSession } from '../../../components/ai/useConversation';
+import { useLayout } from '../../../hooks/useLayout';
 import type { Diagnosis } from '../../../services/diagnose/Diagnosis';
 
 interface Props {
@@ -14,6 +15,7 @@ interface Props {
 /** Renders nothing until the probe output has been sent. */
 export function FollowUpComposer({ diagnosis, style, onFollowUp }: Props): ReactNode {
   const { messages, isBusy, sendMessage, stopReply } = useConversationSession(diagnosis.session);
+  const { isCompact } = useLayout();
 
   function sendFollowUp(text: string): Promise<boolean> {
     onFollowUp();
@@ -26,7 +28,7 @@ export function FollowUpComposer({ diagnosis, style, onFollowUp }: Props): React
   return (
     <View style={style}>
       <PromptComposer
-        placeholder="Ask about these findings…"
+        placeholder={isCompact ? 'Ask a follow-up…' : 'Ask about these findings…'}
         icon={Sparkles}
         isBusy={isBusy}
         onSend={sendFollowUp}

@@ -6,7 +6,7 @@ import type { Probe, ProbeResult, ProbeStatus } from '../types';
 
 /** The findings wait for the slowest probe, such as `du` on a large disk or `df` on a hung mount. */
 const PROBE_TIMEOUT_MS = 20_000;
-/** Far above what is sent, so that no secret that this limit cuts in two can be sent. */
+/** Keeps the cut in the middle, which can split a secret, far from the ends that are sent. */
 const MAX_STREAM_LENGTH = 64_000;
 
 const DENIED_PATTERN =
