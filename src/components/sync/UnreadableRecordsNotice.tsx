@@ -11,7 +11,7 @@ const REASON_TEXTS: Record<UnreadableReason, { state: string; advice: string }> 
   waitingForKey: {
     state: 'waiting for your encryption key',
     advice:
-      'Turn on iCloud Keychain on both devices: open Settings, tap your name, then iCloud, then Passwords and Keychain. They open as soon as the key arrives.',
+      'Turn on iCloud Keychain on both devices: open Settings, tap your name, then iCloud, then Passwords and Keychain. They appear or update as soon as the key arrives.',
   },
   newerFormat: {
     state: 'from a newer Rackside',

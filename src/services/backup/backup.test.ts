@@ -108,3 +108,55 @@ test('an imported record does not beat a later edit in iCloud', async () => {
 
   expect(second.servers.findRecord(SERVER.id).name).toBe('edited');
 });
+
+test('an import on a device without iCloud Keychain hides nothing on the first device', async () => {
+  const { services: first, text } = await exportServer();
+  await first.sync.enableSync();
+  const second = await createTestServices({ syncStore: first.platform.syncStore });
+
+  await importBackupText(second, text);
+  await second.sync.enableSync();
+  await first.sync.syncNow();
+
+  expect(first.servers.listRecords()).toEqual([SERVER]);
+});
+
+describe('an import while a later edit waits for its master key', () => {
+  let first;
+  let second;
+
+  beforeEach(async () => {
+    const { services, text } = await exportServer();
+    first = services;
+    await first.servers.saveRecord({ ...SERVER, name: 'edited' });
+    await first.sync.enableSync();
+    second = await createTestServices({ syncStore: first.platform.syncStore });
+    await second.sync.enableSync();
+    await importBackupText(second, text);
+    await second.sync.syncNow();
+  });
+
+  test('shows the backed-up version', () => {
+    expect(second.servers.listRecords()).toEqual([SERVER]);
+  });
+
+  test('shows the edit once the key arrives', async () => {
+    second.platform.keychain.receiveItems(first.platform.keychain);
+
+    await second.storage.records.retryWaitingRecords();
+
+    expect(second.servers.findRecord(SERVER.id).name).toBe('edited');
+  });
+});
+
+test('does not overwrite a record from a newer format version', async () => {
+  const { services, text } = await exportServer();
+  const { database } = services.platform;
+  await database.executeStatement('UPDATE records SET formatVersion = 2');
+
+  await importBackupText(await createTestServices(services.platform), text);
+
+  expect(await database.executeStatement('SELECT formatVersion FROM records')).toEqual([
+    { formatVersion: 2 },
+  ]);
+});

@@ -16,14 +16,12 @@ interface CollectedRecords {
 async function collectRecords({ records: store, secrets }: AppStorage): Promise<CollectedRecords> {
   const collected: CollectedRecords = { records: [], skippedCount: 0 };
   for (const collection of store.listCollections()) {
-    const storedRecords = await store.table.listRecords(collection.type);
-    for (const { id, type, updatedAt } of storedRecords.filter(
-      record => record.deletedAt === null,
-    )) {
-      const item = collection.findRecord(id);
-      const value = item && (await secrets.decryptFields(item).catch(() => undefined));
-      if (value) {
-        collected.records.push({ type, updatedAt, value: { ...value } });
+    const unreadableIds = [...collection.store.getState().unreadableReasonsById.keys()];
+    collected.skippedCount += unreadableIds.filter(id => !collection.findRecord(id)).length;
+    for (const { value, updatedAt } of collection.listVersions()) {
+      const decryptedValue = await secrets.decryptFields(value).catch(() => null);
+      if (decryptedValue) {
+        collected.records.push({ type: collection.type, updatedAt, value: { ...decryptedValue } });
       } else {
         collected.skippedCount += 1;
       }

@@ -3,7 +3,9 @@ import type { EncryptedRecord } from '../../types/storage';
 import { AppError } from '../../utils/errors/AppError';
 import { pickTextFile } from '../pickTextFile';
 import type { AppStorage } from '../storage/openStorage';
+import { RECORD_FORMAT_VERSION } from '../storage/RecordCipher';
 import type { RecordStore } from '../storage/RecordStore';
+import type { RecordVersion } from '../storage/resolveRecord';
 import {
   parseBackupFile,
   type BackupContent,
@@ -18,8 +20,7 @@ export type ImportEffect = 'added' | 'updated' | 'unchanged' | 'deletedSinceBack
 export interface ImportItem {
   record: BackupRecord;
   effect: ImportEffect;
-  /** Above the backed-up version or the tombstone that it replaces, and below any later edit. */
-  nextUpdatedAt: number;
+  stored: EncryptedRecord | undefined;
 }
 
 /** Resolves null if the user cancels. */
@@ -31,17 +32,31 @@ export async function pickBackupFile(deviceFiles: DeviceFiles): Promise<BackupFi
 function getImportEffect(
   record: BackupRecord,
   stored: EncryptedRecord | undefined,
-  isStoredReadable: boolean,
+  readableVersion: RecordVersion<unknown> | undefined,
 ): ImportEffect {
+  if (readableVersion) {
+    return record.updatedAt > readableVersion.updatedAt ? 'updated' : 'unchanged';
+  }
+  const isDeletedSince =
+    stored && stored.deletedAt !== null && stored.updatedAt >= record.updatedAt;
+  return isDeletedSince ? 'deletedSinceBackup' : 'added';
+}
+
+/** A newer edit or format that this device cannot read is kept, and the import becomes its fallback. */
+function isFallback({ record, effect, stored }: ImportItem): boolean {
   if (!stored) {
-    return 'added';
+    return false;
   }
-  const isBackupNewer = record.updatedAt > stored.updatedAt;
-  if (stored.deletedAt !== null) {
-    return isBackupNewer ? 'added' : 'deletedSinceBackup';
-  }
-  const isSameVersion = record.updatedAt === stored.updatedAt;
-  return isBackupNewer || (isSameVersion && !isStoredReadable) ? 'updated' : 'unchanged';
+  const hasNewerEdit = effect !== 'deletedSinceBackup' && stored.updatedAt > record.updatedAt;
+  return hasNewerEdit || stored.formatVersion > RECORD_FORMAT_VERSION;
+}
+
+/** Returns a time above the backed-up version or the tombstone that it replaces, and below any later edit. */
+function calculateUpdatedAt(item: ImportItem): number {
+  const { record, stored } = item;
+  return isFallback(item)
+    ? record.updatedAt
+    : Math.max(record.updatedAt, stored?.updatedAt ?? 0) + 1;
 }
 
 /** Compares a backup with the stored records, and changes nothing. */
@@ -61,8 +76,8 @@ export async function planImport(
     const stored = storedById.get(record.value.id);
     return {
       record,
-      effect: getImportEffect(record, stored, collection.findRecord(record.value.id) !== undefined),
-      nextUpdatedAt: Math.max(record.updatedAt, stored?.updatedAt ?? 0) + 1,
+      stored,
+      effect: getImportEffect(record, stored, collection.findVersion(record.value.id)),
     };
   });
 }
@@ -77,17 +92,21 @@ export function importBackup(
   content: BackupContent,
   { restoresDeleted }: { restoresDeleted: boolean },
 ): Promise<void> {
+  async function encryptItem(item: ImportItem): Promise<EncryptedRecord> {
+    const { type, value } = item.record;
+    return store.cipher.encryptRecord(
+      { id: value.id, type, updatedAt: calculateUpdatedAt(item), deletedAt: null },
+      await secrets.encryptFields(value),
+    );
+  }
+
   return store.commitLocalChanges(async () => {
     const items = (await planImport(store, content)).filter(item =>
       isImported(item, restoresDeleted),
     );
-    return Promise.all(
-      items.map(async ({ record: { type, value }, nextUpdatedAt }) =>
-        store.cipher.encryptRecord(
-          { id: value.id, type, updatedAt: nextUpdatedAt, deletedAt: null },
-          await secrets.encryptFields(value),
-        ),
-      ),
-    );
+    return {
+      records: await Promise.all(items.filter(item => !isFallback(item)).map(encryptItem)),
+      fallbacks: await Promise.all(items.filter(isFallback).map(encryptItem)),
+    };
   });
 }

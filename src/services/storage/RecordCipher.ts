@@ -21,6 +21,13 @@ function getAssociatedData({ id, type, updatedAt, deletedAt }: RecordHeader): st
 export class RecordCipher {
   constructor(private readonly keyring: MasterKeyring) {}
 
+  isKeyAvailable(masterKeyId: string): Promise<boolean> {
+    return this.keyring.getKey(masterKeyId).then(
+      () => true,
+      () => false,
+    );
+  }
+
   /** A tombstone encrypts an empty payload, and `value` is ignored. */
   async encryptRecord(header: RecordHeader, value: unknown): Promise<EncryptedRecord> {
     const plaintext = header.deletedAt === null ? JSON.stringify(value) : '';

@@ -5,7 +5,8 @@ import type { EncryptedRecord } from '../../types/storage';
 import { AppError } from '../../utils/errors/AppError';
 import { ListenerSet } from '../../utils/ListenerSet';
 import { RECORD_FORMAT_VERSION, type RecordCipher, type UnreadableReason } from './RecordCipher';
-import type { RecordTable } from './RecordTable';
+import type { LocalChanges, RecordTable } from './RecordTable';
+import { resolveRecord, type RecordVersion, type ResolvedRecord } from './resolveRecord';
 
 /**
  * An edit beats the version that it replaces, even if this device's clock is behind. It also beats
@@ -22,7 +23,7 @@ export interface CollectionState<Value> {
   /** In order of first storage on this device. */
   items: Value[];
   itemsById: ReadonlyMap<string, Value>;
-  /** Stored records that cannot be shown. They are kept untouched. */
+  /** Records whose stored version cannot be read. It is kept untouched, and `items` has its fallback, if any. */
   unreadableReasonsById: ReadonlyMap<string, UnreadableReason>;
 }
 
@@ -30,7 +31,7 @@ export interface CollectionBackend {
   table: RecordTable;
   cipher: RecordCipher;
   clock: Clock;
-  commitLocalChanges(encryptChanges: () => Promise<EncryptedRecord[]>): Promise<void>;
+  commitLocalChanges(encryptChanges: () => Promise<LocalChanges>): Promise<void>;
 }
 
 /** The synced records of one type, decrypted in memory. State changes after SQLite has committed. */
@@ -41,6 +42,7 @@ export class RecordCollection<Value extends Identified> {
     unreadableReasonsById: new Map(),
   }));
 
+  private readonly versionsById = new Map<string, RecordVersion<Value>>();
   private readonly deletionListeners = new ListenerSet<string>();
   /** The listener receives the ID of each record that is deleted, here or on another device. */
   readonly subscribeToDeletions = this.deletionListeners.subscribe;
@@ -80,36 +82,67 @@ export class RecordCollection<Value extends Identified> {
     return reasons.filter(candidate => candidate === reason).length;
   }
 
+  /** Returns the version that `findRecord` returns, which can be a fallback. */
+  findVersion(id: string): RecordVersion<Value> | undefined {
+    return this.versionsById.get(id);
+  }
+
+  listVersions(): RecordVersion<Value>[] {
+    return [...this.versionsById.values()];
+  }
+
+  /** False for a tombstone, and for a record that is missing or shown from its fallback. */
+  isStoredVersionReadable(id: string): boolean {
+    return this.versionsById.has(id) && !this.store.getState().unreadableReasonsById.has(id);
+  }
+
   /** Updates the state from `records`, which SQLite already holds. */
   async applyStoredRecords(records: EncryptedRecord[]): Promise<void> {
-    const results = await Promise.all(
-      records.map(record => this.backend.cipher.decryptRecord(record, this.schema)),
+    const { table, cipher } = this.backend;
+    const fallbacksById = await table.findFallbacks(records.map(({ id }) => id));
+    const resolvedRecords = await Promise.all(
+      records.map(record =>
+        resolveRecord(cipher, this.schema, record, fallbacksById.get(record.id)),
+      ),
     );
-    const itemsById = new Map(this.store.getState().itemsById);
+    this.publishRecords(resolvedRecords);
+    const obsoleteFallbackIds = resolvedRecords
+      .filter(({ id, unreadableReason }) => fallbacksById.has(id) && !unreadableReason)
+      .map(({ id }) => id);
+    if (obsoleteFallbackIds.length > 0) {
+      // A full disk must not stop the launch. The next launch deletes them again.
+      await Promise.allSettled([table.deleteFallbacks(obsoleteFallbackIds)]);
+    }
+  }
+
+  private publishRecords(resolvedRecords: ResolvedRecord<Value>[]): void {
     const unreadableReasonsById = new Map(this.store.getState().unreadableReasonsById);
     const deletedIds: string[] = [];
-    results.forEach((result, index) => {
-      const { id } = records[index];
-      unreadableReasonsById.delete(id);
-      if (result.status === 'readable') {
-        itemsById.set(id, result.value);
-      } else if (result.status === 'unreadable') {
-        itemsById.delete(id);
-        unreadableReasonsById.set(id, result.reason);
-      } else if (itemsById.delete(id)) {
+    for (const { id, readableVersion, unreadableReason } of resolvedRecords) {
+      if (unreadableReason) {
+        unreadableReasonsById.set(id, unreadableReason);
+      } else {
+        unreadableReasonsById.delete(id);
+      }
+      if (readableVersion) {
+        this.versionsById.set(id, readableVersion);
+      } else if (this.versionsById.delete(id) && !unreadableReason) {
         deletedIds.push(id);
       }
-    });
-    this.store.setState({ items: [...itemsById.values()], itemsById, unreadableReasonsById });
+    }
+    const items = this.listVersions().map(({ value }) => value);
+    const itemsById = new Map(items.map(item => [item.id, item]));
+    this.store.setState({ items, itemsById, unreadableReasonsById });
     deletedIds.forEach(id => this.deletionListeners.emit(id));
   }
 
   private writeNextVersions(changes: { id: string; value: Value | null }[]): Promise<void> {
     return this.backend.commitLocalChanges(async () => {
       const storedById = await this.backend.table.findRecords(changes.map(({ id }) => id));
-      return Promise.all(
+      const records = await Promise.all(
         changes.map(({ id, value }) => this.encryptNextVersion(id, value, storedById.get(id))),
       );
+      return { records };
     });
   }
 

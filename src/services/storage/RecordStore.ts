@@ -6,7 +6,7 @@ import { ListenerSet } from '../../utils/ListenerSet';
 import type { RecordCipher, UnreadableReason } from './RecordCipher';
 import { RecordCollection } from './RecordCollection';
 import type { CollectionBackend, Identified } from './RecordCollection';
-import type { RecordTable } from './RecordTable';
+import type { LocalChanges, RecordTable } from './RecordTable';
 
 /** The collections of synced records, and the lock that orders all writes to them. */
 export class RecordStore implements CollectionBackend {
@@ -56,11 +56,12 @@ export class RecordStore implements CollectionBackend {
   }
 
   /** Stores what `encryptChanges` resolves in one transaction. No other write runs in between. */
-  commitLocalChanges(encryptChanges: () => Promise<EncryptedRecord[]>): Promise<void> {
+  commitLocalChanges(encryptChanges: () => Promise<LocalChanges>): Promise<void> {
     return this.runExclusive(async () => {
-      const records = await encryptChanges();
-      await this.table.writeLocalChanges(records);
-      await this.applyStoredRecords(records);
+      const { records, fallbacks = [] } = await encryptChanges();
+      await this.table.writeLocalChanges({ records, fallbacks });
+      const unreadableById = await this.table.findRecords(fallbacks.map(({ id }) => id));
+      await this.applyStoredRecords([...records, ...unreadableById.values()]);
       this.localChangeListeners.emit();
     });
   }
@@ -77,10 +78,18 @@ export class RecordStore implements CollectionBackend {
   /** Opens the records whose master key has arrived since they were loaded. */
   retryWaitingRecords(): Promise<void> {
     return this.runExclusive(async () => {
-      const ids = this.collections.flatMap(({ store }) => [
-        ...store.getState().unreadableReasonsById.keys(),
-      ]);
-      await this.applyStoredRecords([...(await this.table.findRecords(ids)).values()]);
+      const waitingIds = this.collections
+        .flatMap(({ store }) => [...store.getState().unreadableReasonsById])
+        .filter(([, reason]) => reason === 'waitingForKey')
+        .map(([id]) => id);
+      const waitingRecords = [...(await this.table.findRecords(waitingIds)).values()];
+      for (const masterKeyId of new Set(waitingRecords.map(record => record.masterKeyId))) {
+        if (await this.cipher.isKeyAvailable(masterKeyId)) {
+          await this.applyStoredRecords(
+            waitingRecords.filter(record => record.masterKeyId === masterKeyId),
+          );
+        }
+      }
     });
   }
 }

@@ -12,6 +12,11 @@ const RECORD_COLUMNS = [
   'payload',
 ] as const;
 
+export interface LocalChanges {
+  records: EncryptedRecord[];
+  fallbacks?: EncryptedRecord[];
+}
+
 function buildUpsert(
   record: EncryptedRecord,
   isPushPending: boolean,
@@ -33,7 +38,18 @@ function buildUpsert(
   };
 }
 
-/** The SQL of the `records` table, which holds every record that syncs. */
+function buildFallbackUpsert(record: EncryptedRecord): SqlStatement {
+  return {
+    sql: `INSERT OR REPLACE INTO fallbackRecords (${RECORD_COLUMNS.join(', ')})
+      VALUES (?, ?, ?, ?, ?, ?, ?)`,
+    parameters: RECORD_COLUMNS.map(column => record[column]),
+  };
+}
+
+/**
+ * The SQL of the `records` table, which holds every record that syncs, and of `fallbackRecords`.
+ * A fallback is an older version that is shown while the stored one is unreadable. It never syncs.
+ */
 export class RecordTable {
   constructor(private readonly database: SqlDatabase) {}
 
@@ -46,12 +62,19 @@ export class RecordTable {
   }
 
   /** Resolves the records and tombstones that exist, by ID. */
-  async findRecords(ids: string[]): Promise<Map<string, EncryptedRecord>> {
-    const rows = await this.database.executeStatement(
-      'SELECT * FROM records WHERE id IN (SELECT value FROM json_each(?))',
+  findRecords(ids: string[]): Promise<Map<string, EncryptedRecord>> {
+    return this.selectByIds('records', ids);
+  }
+
+  findFallbacks(ids: string[]): Promise<Map<string, EncryptedRecord>> {
+    return this.selectByIds('fallbackRecords', ids);
+  }
+
+  async deleteFallbacks(ids: string[]): Promise<void> {
+    await this.database.executeStatement(
+      'DELETE FROM fallbackRecords WHERE id IN (SELECT value FROM json_each(?))',
       [JSON.stringify(ids)],
     );
-    return new Map(rows.map(row => [String(row.id), encryptedRecordSchema.parse(row)]));
   }
 
   async listPendingPushes(): Promise<PushRequest[]> {
@@ -65,19 +88,40 @@ export class RecordTable {
   }
 
   /** Stores changes made on this device, and queues them for the next push. */
-  writeLocalChanges(records: EncryptedRecord[]): Promise<void> {
-    return this.database.executeTransaction(records.map(record => buildUpsert(record, true, null)));
+  writeLocalChanges({ records, fallbacks = [] }: LocalChanges): Promise<void> {
+    return this.database.executeTransaction([
+      ...records.map(record => buildUpsert(record, true, null)),
+      ...fallbacks.map(buildFallbackUpsert),
+    ]);
   }
 
-  writeMergedRecords(entries: (RemoteRecord & { isPushPending: boolean })[]): Promise<void> {
-    return this.database.executeTransaction(
-      entries.map(({ record, isPushPending, versionTag }) =>
+  writeMergedRecords(
+    entries: (RemoteRecord & { isPushPending: boolean })[],
+    fallbacks: EncryptedRecord[],
+  ): Promise<void> {
+    return this.database.executeTransaction([
+      ...entries.map(({ record, isPushPending, versionTag }) =>
         buildUpsert(record, isPushPending, versionTag),
       ),
-    );
+      ...fallbacks.map(buildFallbackUpsert),
+    ]);
   }
 
   async resetPushState(): Promise<void> {
     await this.database.executeStatement('UPDATE records SET isPushPending = 1, versionTag = NULL');
+  }
+
+  private async selectByIds(
+    tableName: 'records' | 'fallbackRecords',
+    ids: string[],
+  ): Promise<Map<string, EncryptedRecord>> {
+    if (ids.length === 0) {
+      return new Map();
+    }
+    const rows = await this.database.executeStatement(
+      `SELECT * FROM ${tableName} WHERE id IN (SELECT value FROM json_each(?))`,
+      [JSON.stringify(ids)],
+    );
+    return new Map(rows.map(row => [String(row.id), encryptedRecordSchema.parse(row)]));
   }
 }

@@ -39,6 +39,17 @@ const MIGRATIONS: string[][] = [
       PRIMARY KEY (serverId, sampledAt)
     ) WITHOUT ROWID`,
   ],
+  [
+    `CREATE TABLE fallbackRecords (
+      id TEXT PRIMARY KEY,
+      type TEXT NOT NULL,
+      updatedAt INTEGER NOT NULL,
+      deletedAt INTEGER,
+      masterKeyId TEXT NOT NULL,
+      formatVersion INTEGER NOT NULL,
+      payload TEXT NOT NULL
+    )`,
+  ],
 ];
 
 /** Applies the missing migrations, each in its own transaction. */

@@ -7,6 +7,14 @@ import type { SyncSettings } from './syncSettings';
 /** CloudKit accepts about 400 records and 2 MB a request. A batch that it refuses is halved. */
 const PUSH_BATCH_SIZE = 100;
 
+export async function fetchAccountId(store: SyncStore): Promise<string> {
+  const status = await store.getStatus();
+  if (!status.isAvailable) {
+    throw new AppError('syncUnavailable', 'no iCloud account is available');
+  }
+  return status.accountId;
+}
+
 /** One exchange with iCloud: check the account, pull, push. It is safe to interrupt and to repeat. */
 export class SyncCycle {
   constructor(
@@ -17,7 +25,6 @@ export class SyncCycle {
   ) {}
 
   async run(): Promise<void> {
-    await this.verifyAccount();
     await this.pullFrom(this.settings.getValues().changeToken);
     // A push that conflicts with an older version stays queued, so the queue is read until empty.
     for (
@@ -31,21 +38,20 @@ export class SyncCycle {
     }
   }
 
+  /** Runs before each request, since the user can change accounts while a cycle is suspended. */
   private async verifyAccount(): Promise<void> {
-    const status = await this.store.getStatus();
+    const currentAccountId = await fetchAccountId(this.store);
     this.throwIfCancelled();
     const { accountId } = this.settings.getValues();
-    if (!status.isAvailable) {
-      throw new AppError('syncUnavailable', 'no iCloud account is available');
-    }
     if (accountId === null) {
-      await this.settings.updateValues({ accountId: status.accountId });
-    } else if (accountId !== status.accountId) {
+      await this.settings.updateValues({ accountId: currentAccountId });
+    } else if (accountId !== currentAccountId) {
       throw new AppError('syncAccountChanged', 'accountId differs from the one last synced with');
     }
   }
 
   private async pullFrom(changeToken: string | null): Promise<void> {
+    await this.verifyAccount();
     const changes = await this.store.pullChanges(changeToken).catch((error: unknown) => {
       if (!hasErrorCode(error, 'syncTokenExpired')) {
         throw error;
@@ -62,7 +68,6 @@ export class SyncCycle {
   }
 
   private async pushBatch(requests: PushRequest[]): Promise<void> {
-    // The app can be suspended in the middle of a cycle, while the user changes accounts.
     await this.verifyAccount();
     try {
       const results = await this.store.pushRecords(requests);

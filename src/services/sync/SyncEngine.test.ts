@@ -156,6 +156,16 @@ describe('after an account change', () => {
 
     expect(otherStore.recordsById.size).toBe(2);
   });
+
+  test('the consent does not extend to a third account', async () => {
+    jest.spyOn(otherStore, 'getStatus').mockRejectedValueOnce(new AppError('noNetwork', 'offline'));
+    await Promise.allSettled([device.sync.uploadToCurrentAccount()]);
+
+    otherStore.status = { isAvailable: true, accountId: 'account-3' };
+    await device.sync.syncNow();
+
+    expect(otherStore.recordsById.size).toBe(0);
+  });
 });
 
 test('stays off without device authentication', async () => {

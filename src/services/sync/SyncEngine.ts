@@ -4,7 +4,7 @@ import type { PlatformServices } from '../../types/platformServices';
 import { AppError, hasErrorCode } from '../../utils/errors/AppError';
 import { requireDeviceOwner } from '../lock/deviceOwner';
 import type { SettingsGroup } from '../storage/SettingsGroup';
-import { SyncCycle } from './SyncCycle';
+import { fetchAccountId, SyncCycle } from './SyncCycle';
 import type { SyncReplica } from './SyncReplica';
 import type { SyncSettings } from './syncSettings';
 import { withCallTimeout } from './withCallTimeout';
@@ -58,9 +58,11 @@ export class SyncEngine {
       this.platform.biometrics,
       'Upload Rackside’s data to this iCloud account',
     );
+    // The consent covers this account only, even if the upload starts much later.
+    const accountId = await fetchAccountId(withCallTimeout(this.platform.syncStore));
     await this.cycleQueue(async () => {
       await this.replica.resetPushState();
-      await this.settings.updateValues({ accountId: null, changeToken: null });
+      await this.settings.updateValues({ accountId, changeToken: null });
     });
     await this.syncNow();
   }

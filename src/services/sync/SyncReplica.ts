@@ -3,7 +3,7 @@ import type { PushRequest, PushResult, RemoteRecord } from '../../types/sync';
 import type { RecordStore } from '../storage/RecordStore';
 
 /** The newest version wins. At the same time a tombstone wins, and then the greater ciphertext. */
-export function isNewerVersion(candidate: EncryptedRecord, other: EncryptedRecord): boolean {
+function isNewerVersion(candidate: EncryptedRecord, other: EncryptedRecord): boolean {
   if (candidate.updatedAt !== other.updatedAt) {
     return candidate.updatedAt > other.updatedAt;
   }
@@ -35,11 +35,15 @@ export class SyncReplica {
         const isLocalNewer = local !== undefined && isNewerVersion(local, record);
         return { record: isLocalNewer ? local : record, versionTag, isPushPending: isLocalNewer };
       });
-      await table.writeMergedRecords(merged);
-      const winners = merged.map(({ record }) => record);
-      await this.records.applyStoredRecords(
-        winners.filter(record => record.payload !== localById.get(record.id)?.payload),
-      );
+      const remoteWinners = merged
+        .map(({ record }) => record)
+        .filter(record => record.payload !== localById.get(record.id)?.payload);
+      // A winner may be unreadable here, so the version that it replaces becomes its fallback.
+      const fallbacks = remoteWinners
+        .filter(({ id, type }) => this.records.findCollection(type)?.isStoredVersionReadable(id))
+        .flatMap(({ id }) => localById.get(id) ?? []);
+      await table.writeMergedRecords(merged, fallbacks);
+      await this.records.applyStoredRecords(remoteWinners);
     });
   }
 
