@@ -152,6 +152,10 @@ export class FakeSystemActions implements SystemActions {
   async shareText(text: string): Promise<void> {
     this.sharedTexts.push(text);
   }
+
+  dismissSystemSheet(): void {}
+
+  setColorScheme(): void {}
 }
 
 /** The controllable stand-ins that the preview and the tests share. */

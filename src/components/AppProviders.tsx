@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { RestartContext } from '../hooks/useRestartApp';
 import { ServicesContext } from '../hooks/useServices';
@@ -17,6 +17,9 @@ interface Props {
 export function AppProviders({ services, onRestart, children }: Props): ReactNode {
   const [uiStores] = useState(createUiStores);
   const colorScheme = useStore(services.appearanceSettings.store, settings => settings.colorScheme);
+
+  useEffect(() => services.platform.system.setColorScheme(colorScheme), [colorScheme, services]);
+
   return (
     <ServicesContext value={services}>
       <RestartContext value={onRestart}>

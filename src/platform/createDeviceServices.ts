@@ -47,7 +47,7 @@ export function createDeviceServices(): PlatformServices {
     clock: createClock(deviceSystem),
     lifecycle,
     backgroundTask: createBackgroundTask(deviceSystem),
-    system: createSystemActions(),
+    system: createSystemActions(deviceSystem),
     uncaughtErrors: createUncaughtErrors(),
     fallbackFontUris: [],
     TerminalInput,

@@ -1,5 +1,5 @@
 import { nativeModules } from '../../test/support/native/nativeModules';
-import { AppState, Linking, Share } from 'react-native';
+import { Appearance, AppState, Linking, Share } from 'react-native';
 import {
   createBackgroundTask,
   createClipboard,
@@ -73,4 +73,15 @@ test('shares text through the share sheet', async () => {
   await createSystemActions().shareText('ssh-ed25519 AAAA');
 
   expect(Share.share).toHaveBeenCalledWith({ message: 'ssh-ed25519 AAAA' });
+});
+
+test.each([
+  ['dark', 'dark'],
+  ['system', 'unspecified'],
+])('converts the color scheme %s to the interface style %s', (colorScheme, expected) => {
+  jest.spyOn(Appearance, 'setColorScheme').mockImplementation(() => {});
+
+  createSystemActions().setColorScheme(colorScheme);
+
+  expect(Appearance.setColorScheme).toHaveBeenLastCalledWith(expected);
 });

@@ -1,6 +1,6 @@
 import SystemClipboard from '@react-native-clipboard/clipboard';
 import type { DeviceSystem } from 'rackside-native';
-import { AppState, Linking, Share, type AppStateStatus } from 'react-native';
+import { Appearance, AppState, Linking, Share, type AppStateStatus } from 'react-native';
 import { trigger, type HapticFeedbackTypes } from 'react-native-haptic-feedback';
 import type {
   AppActivity,
@@ -64,7 +64,7 @@ export function createBackgroundTask(deviceSystem: DeviceSystem): BackgroundTask
   };
 }
 
-export function createSystemActions(): SystemActions {
+export function createSystemActions(deviceSystem: DeviceSystem): SystemActions {
   return {
     async openUrl(url) {
       await Linking.openURL(url);
@@ -73,5 +73,8 @@ export function createSystemActions(): SystemActions {
     async shareText(text) {
       await Share.share({ message: text });
     },
+    dismissSystemSheet: () => deviceSystem.dismissSystemSheet(),
+    setColorScheme: colorScheme =>
+      Appearance.setColorScheme(colorScheme === 'system' ? 'unspecified' : colorScheme),
   };
 }

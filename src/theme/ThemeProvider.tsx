@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
+import type { ColorSchemeSetting } from '../types/device';
 import { DARK_THEME, LIGHT_THEME, ThemeContext } from './ThemeContext';
 
 interface Props {
-  colorScheme: 'system' | 'dark' | 'light';
+  colorScheme: ColorSchemeSetting;
   children: ReactNode;
 }
 

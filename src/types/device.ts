@@ -61,11 +61,17 @@ export interface BackgroundTask {
   beginTask(name: string): () => void;
 }
 
+export type ColorSchemeSetting = 'system' | 'dark' | 'light';
+
 export interface SystemActions {
   openUrl(url: string): Promise<void>;
   /** Opens this app's page in Settings. */
   openSettings(): Promise<void>;
   shareText(text: string): Promise<void>;
+  /** Cancels an open share sheet or file picker, which iOS draws above the whole app. */
+  dismissSystemSheet(): void;
+  /** Sets the appearance of what iOS draws for the app: the keyboard, its sheets and its menus. */
+  setColorScheme(colorScheme: ColorSchemeSetting): void;
 }
 
 export interface UncaughtErrors {

@@ -60,6 +60,17 @@ test('forgets sudo passwords when it locks', async () => {
   expect(forgetSudoPasswords).toHaveBeenCalled();
 });
 
+test('dismisses a system sheet when it locks', async () => {
+  const { platform } = await enableLock();
+  const dismissSystemSheet = jest.spyOn(platform.system, 'dismissSystemSheet');
+
+  platform.lifecycle.setActivity('background');
+  platform.clock.advanceTime(61_000);
+  platform.lifecycle.setActivity('active');
+
+  expect(dismissSystemSheet).toHaveBeenCalled();
+});
+
 test('accepts the passcode after 4 wrong ones', async () => {
   const { appLock } = await enableLock();
   await enterWrongPasscodes(appLock, 4);

@@ -18,6 +18,7 @@ export async function createLockServices({
     appLock.store.subscribe(({ isLocked }) => {
       if (isLocked) {
         remote.forgetSudoPasswords();
+        platform.system.dismissSystemSheet();
       }
     }),
   );

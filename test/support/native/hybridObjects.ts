@@ -31,6 +31,7 @@ const mockObjectsByName: Record<string, object> = {
     getMonotonicTime: () => performance.now(),
     beginBackgroundTask: jest.fn(),
     endBackgroundTask: jest.fn(),
+    dismissSystemSheet: jest.fn(),
   },
 };
 
