@@ -138,6 +138,16 @@ test('switches to Podman where both runtimes are installed', async () => {
   expect(getState()).toMatchObject({ runtime: { name: 'podman' }, containers: [] });
 });
 
+test('asks Podman for its JSON format instead of a template', async () => {
+  const { serverContainers, machine } = await connectHost('no-docker');
+  const podman = jest.fn((args: string[]) => (args[0] === 'ps' ? '[]' : 'podman version 5.2.0'));
+  machine.addPrograms({ podman });
+
+  await serverContainers.refreshList();
+
+  expect(podman.mock.lastCall?.[0].slice(-2)).toEqual(['--format', 'json']);
+});
+
 test('joins a character that is split between two log chunks', async () => {
   const { serverContainers, replaceSubcommand } = await connectHost();
   replaceSubcommand('logs', (_args, process) => {

@@ -9,6 +9,7 @@ import {
   createListError,
   DETECT_RUNTIMES_SCRIPT,
   formatShellWord,
+  JSON_FORMAT_OPTIONS,
   LIST_ARGUMENTS,
   parseRuntimes,
   readStdout,
@@ -123,7 +124,7 @@ export class ServerContainers {
     }
     this.isLoadingStats = true;
     try {
-      const result = await this.runRuntime(STATS_ARGUMENTS, { signal });
+      const result = await this.runJsonQuery(STATS_ARGUMENTS, signal);
       const currentTime = this.dependencies.clock.getMonotonicTime();
       const statsById = calculateRecentCpu(
         this.store.getState().statsById,
@@ -225,8 +226,13 @@ export class ServerContainers {
     return runtime;
   }
 
+  private async runJsonQuery(argumentText: string, signal?: AbortSignal): Promise<ScriptResult> {
+    const runtime = this.store.getState().runtime ?? (await this.detectRuntime(signal));
+    return this.runRuntime(`${argumentText} ${JSON_FORMAT_OPTIONS[runtime.name]}`, { signal });
+  }
+
   private async fetchList(signal?: AbortSignal): Promise<ContainerInfo[]> {
-    const result = await this.runRuntime(LIST_ARGUMENTS, { signal });
+    const result = await this.runJsonQuery(LIST_ARGUMENTS, signal);
     if (result.exitCode !== 0) {
       throw createListError(result);
     }

@@ -34,6 +34,21 @@ test('ignores a byte order mark, CRLF and blank lines', () => {
   expect(parseContainerList(stdout)).toEqual(parseContainerList(DOCKER_LIST));
 });
 
+test.each([
+  'WARNING: Error loading config file: /home/a/.docker/config.json: permission denied',
+  'time="2027-01-08T16:53:12Z" level=warning msg="Failed to add pause process to systemd"',
+  'Emulate Docker CLI using podman. Create /etc/containers/nodocker to quiet msg.',
+])('skips the line %j before the JSON', warning => {
+  expect(parseContainerList(`${warning}\r\n[{"Id":"abc123"}]`)).toMatchObject([{ id: 'abc123' }]);
+});
+
+test.each([
+  [`nginx:1.27@sha256:${'ab'.repeat(32)}`, 'nginx:1.27'],
+  [`sha256:${'ab'.repeat(32)}`, 'abababababab'],
+])('shortens the image %s', (Image, expectedImage) => {
+  expect(parseRecord({ Image }).image).toBe(expectedImage);
+});
+
 test.each(['', '\n', '[]\n', 'null\n'])('reads %j as an empty list', stdout => {
   expect(parseContainerList(stdout)).toEqual([]);
 });

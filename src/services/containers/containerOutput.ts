@@ -4,6 +4,8 @@ import type { ContainerHealth, ContainerInfo, ContainerState, PortMapping } from
 export type JsonRecord = Record<string, unknown>;
 
 const SHORT_ID_LENGTH = 12;
+/** Docker's warnings, Podman's in its two log formats, and the notice of podman-docker. */
+const WARNING_LINE_PATTERN = /^(WARN|time="[^"]*" level=warn|Emulate Docker CLI).*/gim;
 const HEALTH_PATTERN = /\s*\((?:health: )?(healthy|unhealthy|starting)\)/;
 const EXIT_CODE_PATTERN = /^(?:Exited|Restarting) \((-?\d+)\)/;
 const DOCKER_PORT_PATTERN = /(?::([\d-]+)->)?([\d-]+)\/(\w+)/g;
@@ -38,9 +40,14 @@ export function getShortId(containerId: string): string {
   return containerId.slice(0, SHORT_ID_LENGTH);
 }
 
+export function removeWarnings(output: string): string {
+  return output.trim().replace(WARNING_LINE_PATTERN, '').trim();
+}
+
 /** Reads Docker's one object a line, or Podman's one array. */
 export function parseJsonRecords(stdout: string): JsonRecord[] {
-  const text = stdout.trim();
+  // A wrapper script can merge the runtime's stderr into stdout.
+  const text = removeWarnings(stdout);
   try {
     const values: unknown[] = text.startsWith('[')
       ? JSON.parse(text)
@@ -60,6 +67,12 @@ function parseState(state: string, status: string): ContainerState {
 function parseName(names: unknown): string | undefined {
   const allNames = Array.isArray(names) ? names.map(readString) : readString(names).split(',');
   return allNames.find(name => name !== '' && !name.includes('/'));
+}
+
+/** `--no-trunc` prints a Swarm task's image with its digest, and an untagged image as its whole ID. */
+function shortenImage(image: string): string {
+  const imageId = /^(?:sha256:)?([0-9a-f]{64})$/.exec(image)?.[1];
+  return imageId ? getShortId(imageId) : image.split('@')[0];
 }
 
 /** Podman 3 has camel-case keys and no ranges. */
@@ -116,7 +129,7 @@ function parseContainer(record: JsonRecord): ContainerInfo {
   return {
     id,
     name: parseName(record.Names) ?? getShortId(id),
-    image: readString(record.Image),
+    image: shortenImage(readString(record.Image)),
     state: parseState(readString(record.State), status),
     // Podman before 4.4 prints "Up 6 hours ago".
     status: status.replace(HEALTH_PATTERN, '').replace(/^(Up .*) ago$/, '$1'),
@@ -127,7 +140,7 @@ function parseContainer(record: JsonRecord): ContainerInfo {
   };
 }
 
-/** Parses the output of `ps --format '{{json .}}'`. Throws `containerOutputInvalid`. */
+/** Parses the JSON output of `ps`. Throws `containerOutputInvalid`. */
 export function parseContainerList(stdout: string): ContainerInfo[] {
   return parseJsonRecords(stdout).map(parseContainer);
 }

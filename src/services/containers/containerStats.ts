@@ -37,7 +37,7 @@ function parseDurationMs(text: string): number | null {
     : parts.reduce((sum, [, value, unit]) => sum + Number(value) * MS_BY_DURATION_UNIT[unit], 0);
 }
 
-/** Parses the output of `stats --no-stream --format '{{json .}}'`. */
+/** Parses the JSON output of `stats --no-stream`. */
 export function parseContainerStats(stdout: string): StatsById {
   const statsById = new Map<string, ContainerStats>();
   for (const record of parseJsonRecords(stdout)) {

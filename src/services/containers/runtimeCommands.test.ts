@@ -12,8 +12,11 @@ test('detects both runtimes with their versions', () => {
   ]);
 });
 
-test('does not count the docker script of Podman as Docker', () => {
-  const stdout = `docker|/usr/bin/docker|podman version 4.3.1\n${PODMAN_LINE}`;
+test.each([
+  ['script', 'podman version 4.3.1'],
+  ['symlink', 'docker version 4.3.1'],
+])('does not count a docker %s that runs Podman as Docker', (_aliasKind, versionText) => {
+  const stdout = `docker|/usr/bin/docker|${versionText}\n${PODMAN_LINE}`;
 
   expect(parseRuntimes(stdout)).toMatchObject([{ name: 'podman' }]);
 });
@@ -27,6 +30,13 @@ test('tells a denied socket from a stopped daemon', () => {
     'containerDaemonStopped',
     'containerDaemonStopped',
   ]);
+});
+
+test('reports a stopped daemon despite a warning about an unreadable config file', () => {
+  const stderr = `WARNING: Error loading config file: open /home/a/.docker/config.json: permission denied
+Cannot connect to the Docker daemon at unix:///var/run/docker.sock. Is the docker daemon running?`;
+
+  expect(createListError({ exitCode: 1, stderr }).code).toBe('containerDaemonStopped');
 });
 
 test('passes on any other error of the runtime', () => {

@@ -1,6 +1,7 @@
 import { AppError } from '../../utils/errors/AppError';
 import { quoteShellArgument } from '../remote/shellQuoting';
 import type { ScriptResult } from '../remote/types';
+import { removeWarnings } from './containerOutput';
 import type { ContainerRuntime, RuntimeName } from './types';
 
 export const RUNTIME_LABELS: Record<RuntimeName, string> = { docker: 'Docker', podman: 'Podman' };
@@ -12,14 +13,20 @@ export const DETECT_RUNTIMES_SCRIPT = `for name in docker podman; do
   fi
 done`;
 
-/**
- * Docker before 23 prints the word "json" for `--format json`. Without `--size=false`, the template
- * makes it calculate the size of every container.
- */
-export const LIST_ARGUMENTS = "ps -a --no-trunc --size=false --format '{{json .}}'";
-export const STATS_ARGUMENTS = "stats --no-stream --format '{{json .}}'";
+/** Without `--size=false`, Docker's JSON template calculates the size of every container. */
+export const LIST_ARGUMENTS = 'ps -a --no-trunc --size=false';
+export const STATS_ARGUMENTS = 'stats --no-stream';
+
+export const JSON_FORMAT_OPTIONS: Record<RuntimeName, string> = {
+  // Docker before 23 prints the word "json" for `--format json`.
+  docker: "--format '{{json .}}'",
+  // For that template, Podman 4.4 and later print internal structures, which have other fields.
+  podman: '--format json',
+};
 
 const RUNTIME_LINE_PATTERN = /^(docker|podman)\|(.+)\|(.*)$/gm;
+/** Through a symlink, Podman prints the link's name. Docker itself prints "Docker version". */
+const PODMAN_ALIAS_PATTERN = /podman|^docker version/;
 const PERMISSION_PATTERN = /permission denied/i;
 const DAEMON_PATTERN =
   /(cannot|failed to|unable to) connect to (the docker (daemon|api)|podman)|daemon running/i;
@@ -29,12 +36,14 @@ const MAX_DETAIL_LENGTH = 1000;
 
 const START_CONTAINER_SHELL = 'command -v bash >/dev/null && exec bash; exec sh';
 
-/** Leaves out a `docker` that is only Podman's compatibility script. */
+/** Leaves out a `docker` that is only an alias of Podman. */
 export function parseRuntimes(stdout: string): ContainerRuntime[] {
   const matches = [...stdout.matchAll(RUNTIME_LINE_PATTERN)];
   const hasPodman = matches.some(([, name]) => name === 'podman');
   return matches
-    .filter(([, name, , text]) => !(hasPodman && name === 'docker' && /podman/i.test(text)))
+    .filter(
+      ([, name, , text]) => !(hasPodman && name === 'docker' && PODMAN_ALIAS_PATTERN.test(text)),
+    )
     .map(([, name, path, text]) => ({
       name: name as RuntimeName,
       path,
@@ -71,7 +80,8 @@ export function createListError({
   if (exitCode === COMMAND_NOT_FOUND_EXIT_CODE) {
     return new AppError('containerRuntimeMissing', message);
   }
-  if (PERMISSION_PATTERN.test(stderr)) {
+  // Docker also warns "permission denied" about a config.json that an earlier `sudo docker` wrote.
+  if (PERMISSION_PATTERN.test(removeWarnings(stderr))) {
     return new AppError('containerPermissionDenied', message);
   }
   return DAEMON_PATTERN.test(stderr)
