@@ -60,6 +60,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   rounded: { borderRadius: radius.field },
-  content: { flexGrow: 1, flexShrink: 1, minHeight: 36 },
+  // With `flexShrink` as well, Yoga would take its width as 0 and never wrap the buttons.
+  content: { flexGrow: 1, maxWidth: '100%', minHeight: 36 },
   texts: { flexShrink: 1, maxWidth: 440 },
 });

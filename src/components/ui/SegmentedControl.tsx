@@ -79,7 +79,6 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.controlBackground,
   },
   segment: {
-    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -87,6 +86,7 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: 14,
     borderRadius: radius.pill,
   },
-  stretched: { paddingHorizontal: spacing.xxs },
+  // In Yoga, growing segments also widen a track that has no width of its own.
+  stretched: { flexGrow: 1, paddingHorizontal: spacing.xxs },
   selected: { backgroundColor: colors.controlSelected, boxShadow: '0 1px 2px #0000001F' },
 }));

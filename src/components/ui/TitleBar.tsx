@@ -1,10 +1,9 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { spacing } from '../../theme';
 import { AppText } from './AppText';
 import { Separator } from './Separator';
-import { useState } from 'react';
 
 export const TITLE_BAR_HEIGHT = 60;
 
@@ -19,36 +18,36 @@ interface Props {
 
 export function TitleBar({ title, leading, trailing, children }: Props): ReactNode {
   const { isCompact } = useLayout();
-  // The sides share the free space equally, which centres the title, but never shrink below their buttons.
+  // A spacer widens the narrower side, which centres the title. It shrinks for a long title.
   const [leadingWidth, setLeadingWidth] = useState(0);
   const [trailingWidth, setTrailingWidth] = useState(0);
   return (
     <View>
       <View style={[styles.bar, isCompact && styles.compactBar]}>
-        <View style={[styles.side, { minWidth: leadingWidth }]}>
-          <View
-            style={styles.buttons}
-            onLayout={event => setLeadingWidth(event.nativeEvent.layout.width)}
-          >
-            {leading}
-          </View>
+        <View
+          style={styles.buttons}
+          onLayout={event => setLeadingWidth(event.nativeEvent.layout.width)}
+        >
+          {leading}
         </View>
-        <View style={styles.title}>
-          {typeof title === 'string' ? (
-            <AppText role="heading" variant="title" numberOfLines={1}>
-              {title}
-            </AppText>
-          ) : (
-            title
-          )}
-        </View>
-        <View style={[styles.side, styles.trailingSide, { minWidth: trailingWidth }]}>
-          <View
-            style={styles.buttons}
-            onLayout={event => setTrailingWidth(event.nativeEvent.layout.width)}
-          >
-            {trailing}
+        <View style={styles.middle}>
+          <View style={[styles.spacer, { width: Math.max(0, trailingWidth - leadingWidth) }]} />
+          <View style={styles.title}>
+            {typeof title === 'string' ? (
+              <AppText role="heading" variant="title" numberOfLines={1}>
+                {title}
+              </AppText>
+            ) : (
+              title
+            )}
           </View>
+          <View style={[styles.spacer, { width: Math.max(0, leadingWidth - trailingWidth) }]} />
+        </View>
+        <View
+          style={styles.buttons}
+          onLayout={event => setTrailingWidth(event.nativeEvent.layout.width)}
+        >
+          {trailing}
         </View>
       </View>
       {children}
@@ -66,8 +65,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xl,
   },
   compactBar: { minHeight: 48, paddingHorizontal: spacing.sm },
-  side: { flex: 1, flexDirection: 'row' },
-  trailingSide: { justifyContent: 'flex-end' },
   buttons: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  title: { flexShrink: 1 },
+  middle: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
+  spacer: { flexShrink: 1 },
+  title: { maxWidth: '100%' },
 });
