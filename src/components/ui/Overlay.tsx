@@ -55,6 +55,8 @@ function OverlayLayer({
 
   return (
     <View
+      // React Native would flatten this view, and its escape handler with it.
+      collapsable={false}
       role="dialog"
       aria-label={accessibilityLabel}
       onAccessibilityEscape={onDismiss}

@@ -11,6 +11,7 @@ export function PortalLayers({ store }: { store: PortalStore }): ReactNode {
   return entries.map(entry => (
     <View
       key={entry.id}
+      collapsable={false}
       aria-hidden={entry !== topEntry}
       style={[StyleSheet.absoluteFill, !entry.isVisible && styles.hidden]}
     >

@@ -16,6 +16,7 @@ export function UsageBar({ percent, tone, accessibilityLabel }: Props): ReactNod
   const filledPercent = clampNumber(percent, 0, 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={accessibilityLabel}
       aria-valuemin={0}
