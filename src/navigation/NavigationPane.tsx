@@ -53,7 +53,11 @@ export function NavigationPane({ location, onCollapse }: Props): ReactNode {
         </AppText>
         <IconButton icon={PanelLeftClose} accessibilityLabel="Hide sidebar" onPress={onCollapse} />
       </Row>
-      <ScrollView contentContainerStyle={styles.list} alwaysBounceVertical={false}>
+      <ScrollView
+        contentContainerStyle={styles.list}
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+      >
         {destinations.map(destination => (
           <DestinationRow key={destination.name} {...destination} />
         ))}

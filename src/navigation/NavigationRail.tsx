@@ -26,6 +26,7 @@ export function NavigationRail({ location, onExpand }: Props): ReactNode {
       </View>
       <ScrollView
         contentContainerStyle={styles.list}
+        keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
         alwaysBounceVertical={false}
       >

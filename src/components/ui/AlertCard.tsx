@@ -1,9 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, radius, spacing, type Tone } from '../../theme';
 import { AppText } from './AppText';
+import { FormScrollView } from './FormScrollView';
 import { IconTile } from './IconTile';
 import { Overlay } from './Overlay';
 
@@ -36,11 +37,7 @@ export function AlertCard({
       style={[styles.layout, { marginTop: insets.top, marginBottom: insets.bottom }]}
     >
       <View style={styles.card}>
-        <ScrollView
-          contentContainerStyle={styles.content}
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-        >
+        <FormScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
           {icon && (
             <View style={styles.icon}>
               <IconTile icon={icon} tone={tone} shape="circle" />
@@ -55,7 +52,7 @@ export function AlertCard({
             </AppText>
           ) : null}
           {children}
-        </ScrollView>
+        </FormScrollView>
         <View style={styles.buttons}>{buttons}</View>
       </View>
     </Overlay>

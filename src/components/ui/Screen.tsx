@@ -1,10 +1,11 @@
 import { createContext, useState, type ReactNode } from 'react';
-import { ScrollView, View, type ScrollViewProps } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useLayout } from '../../hooks/useLayout';
 import { createPortalStore, findTopEntry, type PortalStore } from '../../stores/portalStore';
 import { createThemedStyles, READABLE_WIDTH, spacing } from '../../theme';
+import { FormScrollView, type FormScrollViewProps } from './FormScrollView';
 import { PortalLayers } from './PortalLayers';
 import { Fill } from './Row';
 
@@ -43,12 +44,11 @@ export function Screen({ titleBar, children }: Props): ReactNode {
 export function ScreenScrollView({
   contentContainerStyle,
   ...scrollProps
-}: ScrollViewProps): ReactNode {
+}: FormScrollViewProps): ReactNode {
   const styles = useStyles();
   const { screenMargin } = useLayout();
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
+    <FormScrollView
       keyboardDismissMode="interactive"
       contentContainerStyle={[
         styles.column,

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '../../hooks/useLayout';
 import { createThemedStyles, radius, spacing } from '../../theme';
+import { FormScrollView } from './FormScrollView';
 import { Overlay } from './Overlay';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 
@@ -45,13 +46,9 @@ export function Sheet({
         {hasOwnList ? (
           children
         ) : (
-          <ScrollView
-            contentContainerStyle={styles.content}
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-          >
+          <FormScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
             {children}
-          </ScrollView>
+          </FormScrollView>
         )}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>

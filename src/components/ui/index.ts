@@ -7,6 +7,7 @@ export { Checkbox, CheckMark, RadioRow } from './Checkbox';
 export { Chip } from './Chip';
 export { EmptyState, ErrorState, LoadingState } from './ContentState';
 export { Field, FieldError } from './Field';
+export { FormScrollView } from './FormScrollView';
 export { FormTextField } from './FormTextField';
 export { Icon } from './Icon';
 export { IconButton } from './IconButton';

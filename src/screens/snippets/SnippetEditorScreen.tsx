@@ -1,8 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { ScrollView, StyleSheet } from 'react-native';
-import { Card, Fill, FormTextField, Row, Screen, SelectField } from '../../components/ui';
+import { StyleSheet } from 'react-native';
+import {
+  Card,
+  Fill,
+  FormScrollView,
+  FormTextField,
+  Row,
+  Screen,
+  SelectField,
+} from '../../components/ui';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useLayout } from '../../hooks/useLayout';
 import { useServices } from '../../hooks/useServices';
@@ -67,7 +75,7 @@ export function SnippetEditorScreen({ route }: ScreenProps<'SnippetEditor'>): Re
     >
       <Fill style={[styles.form, { paddingHorizontal: screenMargin }]}>
         <Card style={styles.details}>
-          <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+          <FormScrollView alwaysBounceVertical={false}>
             <Row gap={spacing.md} style={styles.fields}>
               <FormTextField
                 control={control}
@@ -94,7 +102,7 @@ export function SnippetEditorScreen({ route }: ScreenProps<'SnippetEditor'>): Re
                 style={styles.growingField}
               />
             </Row>
-          </ScrollView>
+          </FormScrollView>
         </Card>
         <ScriptField
           key={replacementCount}

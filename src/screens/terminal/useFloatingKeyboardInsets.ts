@@ -6,6 +6,7 @@ import {
   type LayoutRectangle,
   type View,
 } from 'react-native';
+import { isKeyboardDocked } from '../../hooks/useKeyboardOverlap';
 
 /** The shortcut bar of a hardware keyboard is lower than this, and is ignored. */
 const MIN_KEYBOARD_HEIGHT = 120;
@@ -27,7 +28,7 @@ export function calculateKeyboardInsets(
   windowSize: { width: number; height: number },
 ): Insets {
   const keyboardBottom = keyboard.screenY + keyboard.height;
-  const isDocked = keyboard.width >= windowSize.width && keyboardBottom >= windowSize.height;
+  const isDocked = isKeyboardDocked(keyboard, windowSize);
   const heightAbove = keyboard.screenY - view.y;
   const heightBelow = view.y + view.height - keyboardBottom;
   const overlapsView =
