@@ -12,6 +12,7 @@ import type { ServerFilters } from './useServerFilters';
 const MIN_LONG_PLACEHOLDER_WINDOW_WIDTH = 360;
 
 function StatusControl({ filters }: { filters: ServerFilters }): ReactNode {
+  const { isCompact } = useLayout();
   return (
     <SegmentedControl
       accessibilityLabel="Status"
@@ -22,7 +23,8 @@ function StatusControl({ filters }: { filters: ServerFilters }): ReactNode {
       ]}
       value={filters.statusFilter}
       onChange={filters.setStatusFilter}
-      style={styles.statusControl}
+      isStretched
+      style={!isCompact && styles.statusControl}
     />
   );
 }
@@ -81,5 +83,5 @@ export function FilterBar({ filters }: { filters: ServerFilters }): ReactNode {
 const styles = StyleSheet.create({
   bar: { gap: spacing.md },
   search: { flex: 1 },
-  statusControl: { minWidth: 288 },
+  statusControl: { width: 288 },
 });
