@@ -63,6 +63,7 @@ test('offers sudo when a save is denied', async () => {
   page.replaceText('new\n');
   await pressButton('Save');
   await pressButton('Save to server');
+  await screen.findByText('This file needs sudo');
 
   await pressButton('Save with sudo');
 

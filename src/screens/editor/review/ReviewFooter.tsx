@@ -6,7 +6,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Upload from 'lucide-react-native/icons/upload';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, ErrorNotice, Row } from '../../../components/ui';
+import { Button, ErrorNotice, Notice, Row } from '../../../components/ui';
 import { useConnectionState } from '../../../hooks/useConnectionState';
 import { createThemedStyles, spacing } from '../../../theme';
 import { CheckLine } from './CheckLine';
@@ -22,6 +22,16 @@ function ServerCheck({ review, serverId }: Omit<Props, 'onClose'>): ReactNode {
   const isConnected = useConnectionState(serverId)?.status === 'connected';
   if (review.error) {
     return <ErrorNotice error={review.error} />;
+  }
+  if (review.needsSudo) {
+    return (
+      <Notice
+        tone="warning"
+        icon={ShieldCheck}
+        title="This file needs sudo"
+        message="Not saved: your account can’t change it."
+      />
+    );
   }
   if (!isConnected) {
     return (

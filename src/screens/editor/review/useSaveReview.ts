@@ -27,6 +27,8 @@ export interface SaveReview {
   serverStatus: ServerCopyStatus | 'unknown';
   error: unknown;
   usesSudo: boolean;
+  /** True once a save without sudo has been denied. */
+  needsSudo: boolean;
   isSaving: boolean;
   /** False while `newText` is behind the editor. */
   isCurrent: boolean;
@@ -90,13 +92,13 @@ export function useSaveReview(
   const canUseSudo = useCanUseSudo(file.serverId);
   const edited = useEditedText(file);
   const [saveError, setSaveError] = useState<unknown>(null);
-  const [wasDenied, setWasDenied] = useState(false);
+  const [needsSudo, setNeedsSudo] = useState(false);
   const [attemptCount, setAttemptCount] = useState(0);
   const { serverCopy, error: readError } = useServerCopy(file, attemptCount);
 
   const newText = version?.text ?? edited.text;
   const savedText = file.getLoaded().saved.text;
-  const usesSudo = state.usesSudo || (wasDenied && canUseSudo);
+  const usesSudo = state.usesSudo || needsSudo;
   const serverStatus = serverCopy === undefined ? 'unknown' : classifyServerCopy(serverCopy, state);
   const mergedText = useMemo(
     () =>
@@ -119,8 +121,11 @@ export function useSaveReview(
       onDone();
       return;
     }
+    if (hasErrorCode(error, 'permissionDenied') && canUseSudo && !usesSudo) {
+      setNeedsSudo(true);
+      return;
+    }
     setSaveError(error);
-    setWasDenied(wasDenied || hasErrorCode(error, 'permissionDenied'));
     if (hasErrorCode(error, 'fileChangedOnServer', 'serverCopyNotEditable', 'saveNotVerified')) {
       setAttemptCount(count => count + 1);
     }
@@ -163,6 +168,7 @@ export function useSaveReview(
     serverStatus,
     error: saveError ?? readError ?? null,
     usesSudo,
+    needsSudo,
     isSaving,
     isCurrent: edited.isCurrent,
     saveFile,
