@@ -6,6 +6,7 @@ import { Button, ErrorNotice, Notice } from '../../components/ui';
 import { useConnectionState } from '../../hooks/useConnectionState';
 import { useServices } from '../../hooks/useServices';
 import type { TerminalSession } from '../../services/terminal/TerminalSession';
+import { InterruptionNotice } from './InterruptionNotice';
 import { useTabActions } from './useTabActions';
 
 /** Reports a shell that has ended or failed, and a missing tmux. `ConnectionBanner` reports a drop. */
@@ -18,7 +19,7 @@ export function SessionNotice({
 }): ReactNode {
   const terminals = useServices().terminals.getServerTerminals(serverId);
   const { closeTab } = useTabActions(serverId);
-  const { status, exitCode, error, isTmuxMissing } = useStore(session.store);
+  const { status, exitCode, error, isTmuxMissing, wasInterrupted } = useStore(session.store);
   const isConnected = useConnectionState(serverId)?.status === 'connected';
   const [isTmuxNoticeDismissed, setIsTmuxNoticeDismissed] = useState(false);
 
@@ -65,6 +66,11 @@ export function SessionNotice({
       >
         <Button label="Dismiss" isCompact onPress={() => setIsTmuxNoticeDismissed(true)} />
       </Notice>
+    );
+  }
+  if (wasInterrupted && status === 'running' && !isTmuxNoticeDismissed) {
+    return (
+      <InterruptionNotice serverId={serverId} onDismiss={() => setIsTmuxNoticeDismissed(true)} />
     );
   }
   return null;

@@ -39,7 +39,8 @@ export class TerminalSession {
   /** The current shell. Each start replaces it. */
   shell: ShellChannel | null = null;
 
-  private readonly titleTracker: TitleTracker | null;
+  /** Null while the tab has the fixed title of its options. */
+  private titleTracker: TitleTracker | null = null;
   private hasStarted: boolean;
   private wasReattached: boolean;
   private resizeTimer?: ReturnType<typeof setTimeout>;
@@ -50,13 +51,13 @@ export class TerminalSession {
   ) {
     this.id = options.id;
     this.hasTmuxSession = this.hasStarted = this.wasReattached = options.isRestored ?? false;
-    const getShellName = (): string => context.getShellName() ?? 'Shell';
     this.store = createStore<SessionState>(() => ({
-      title: options.title ?? getShellName(),
+      title: options.title ?? this.getDefaultTitle(),
       status: 'waiting',
       exitCode: null,
       error: null,
       isTmuxMissing: false,
+      wasInterrupted: false,
     }));
     this.model = createTerminalModel({
       size: options.size,
@@ -64,11 +65,9 @@ export class TerminalSession {
       onInput: data => this.shell?.write(data),
       onBackpressureChange: shouldPause => this.shell?.setPaused(shouldPause),
     });
-    const onTitleChange = (title: string): void =>
-      this.store.setState(state => (state.title === title ? state : { title }));
-    this.titleTracker = options.title
-      ? null
-      : new TitleTracker(this.model.emulator, this.model.prompt, { getShellName, onTitleChange });
+    if (!options.title) {
+      this.startTitleTracking();
+    }
   }
 
   get shellName(): string | null {
@@ -119,6 +118,19 @@ export class TerminalSession {
     this.titleTracker?.dispose();
     this.model.dispose();
     this.store.setState({ status: 'ended' });
+  }
+
+  private getDefaultTitle(): string {
+    return this.shellName ?? 'Shell';
+  }
+
+  private startTitleTracking(): void {
+    this.store.setState({ title: this.getDefaultTitle() });
+    this.titleTracker ??= new TitleTracker(this.model.emulator, this.model.prompt, {
+      getShellName: () => this.getDefaultTitle(),
+      onTitleChange: title =>
+        this.store.setState(state => (state.title === title ? state : { title })),
+    });
   }
 
   private async startShell(connection: ServerConnection, canRunScript: boolean): Promise<void> {
@@ -181,11 +193,16 @@ export class TerminalSession {
     this.hasTmuxSession = this.wasReattached || tmuxStatus === 'absent';
     tmuxScrollback.isEnabled = this.hasTmuxSession;
     this.store.setState({ isTmuxMissing: tmuxStatus === 'tmuxMissing' });
+    // A restored tab has no script, and a login shell must not carry a title such as a container's.
+    if (this.options.isRestored && !this.wasReattached) {
+      this.startTitleTracking();
+    }
     if (this.hasStarted) {
       await emulator.prepareForNewShell(this.wasReattached ? 'Reconnected' : 'New shell');
     }
     if (tmuxStatus === 'absent') {
-      await this.context.tmuxSessions.rememberTab(serverId, this.id, this.options.title);
+      const fixedTitle = this.titleTracker ? undefined : this.options.title;
+      await this.context.tmuxSessions.rememberTab(serverId, this.id, fixedTitle);
     }
     return this.hasTmuxSession
       ? buildTmuxCommand(this.id, this.wasReattached ? {} : this.options)
@@ -193,6 +210,11 @@ export class TerminalSession {
   }
 
   private handleExit({ exitCode, isConnectionLost }: ChannelExit): void {
-    this.store.setState(isConnectionLost ? { status: 'waiting' } : { status: 'ended', exitCode });
+    if (isConnectionLost) {
+      const wasInterrupted = !this.hasTmuxSession && this.model.prompt.readEmptyPrompt() === null;
+      this.store.setState({ status: 'waiting', wasInterrupted });
+    } else {
+      this.store.setState({ status: 'ended', exitCode, wasInterrupted: false });
+    }
   }
 }

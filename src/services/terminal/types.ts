@@ -31,6 +31,8 @@ export interface SessionState {
   error: unknown;
   /** True if the server should keep terminals running and has no usable tmux. */
   isTmuxMissing: boolean;
+  /** True if the last lost connection ended a shell that was not at an empty prompt. */
+  wasInterrupted: boolean;
 }
 
 export interface TerminalTabState extends SessionState {

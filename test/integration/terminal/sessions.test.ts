@@ -100,6 +100,15 @@ describe('after a lost connection', () => {
     expect(terminal.readText()).toMatch(/^before$[^]*New shell[^]*^after$/m);
   });
 
+  test('does not report a shell at its prompt as interrupted', async () => {
+    const terminal = await openSshdTerminal(sshd, { port: proxy.port });
+
+    proxy.dropConnections();
+    await terminal.waitForStatus('waiting');
+
+    expect(terminal.session.store.getState().wasInterrupted).toBe(false);
+  });
+
   test('discards what was typed while disconnected', async () => {
     const terminal = await openSshdTerminal(sshd, { port: proxy.port });
     proxy.dropConnections();
