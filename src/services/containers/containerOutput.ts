@@ -1,11 +1,10 @@
 import { AppError } from '../../utils/errors/AppError';
+import { removeRuntimeWarnings } from './runtimeWarnings';
 import type { ContainerHealth, ContainerInfo, ContainerState, PortMapping } from './types';
 
 export type JsonRecord = Record<string, unknown>;
 
 const SHORT_ID_LENGTH = 12;
-/** Docker's warnings, Podman's in its two log formats, and the notice of podman-docker. */
-const WARNING_LINE_PATTERN = /^(WARN|time="[^"]*" level=warn|Emulate Docker CLI).*/gim;
 const HEALTH_PATTERN = /\s*\((?:health: )?(healthy|unhealthy|starting)\)/;
 const EXIT_CODE_PATTERN = /^(?:Exited|Restarting) \((-?\d+)\)/;
 const DOCKER_PORT_PATTERN = /(?::([\d-]+)->)?([\d-]+)\/(\w+)/g;
@@ -40,14 +39,10 @@ export function getShortId(containerId: string): string {
   return containerId.slice(0, SHORT_ID_LENGTH);
 }
 
-export function removeWarnings(output: string): string {
-  return output.trim().replace(WARNING_LINE_PATTERN, '').trim();
-}
-
 /** Reads Docker's one object a line, or Podman's one array. */
 export function parseJsonRecords(stdout: string): JsonRecord[] {
   // A wrapper script can merge the runtime's stderr into stdout.
-  const text = removeWarnings(stdout);
+  const text = removeRuntimeWarnings(stdout).trim();
   try {
     const values: unknown[] = text.startsWith('[')
       ? JSON.parse(text)

@@ -1,7 +1,7 @@
 import { AppError } from '../../utils/errors/AppError';
 import { quoteShellArgument } from '../remote/shellQuoting';
 import type { ScriptResult } from '../remote/types';
-import { removeWarnings } from './containerOutput';
+import { removeRuntimeWarnings } from './runtimeWarnings';
 import type { ContainerRuntime, RuntimeName } from './types';
 
 export const RUNTIME_LABELS: Record<RuntimeName, string> = { docker: 'Docker', podman: 'Podman' };
@@ -31,7 +31,7 @@ const PERMISSION_PATTERN = /permission denied/i;
 const DAEMON_PATTERN =
   /(cannot|failed to|unable to) connect to (the docker (daemon|api)|podman)|daemon running/i;
 const COMMAND_NOT_FOUND_EXIT_CODE = 127;
-/** Enough for any one error of a runtime, which comes after its warnings. */
+/** Enough for any one error of a runtime. */
 const MAX_DETAIL_LENGTH = 1000;
 
 const START_CONTAINER_SHELL = 'command -v bash >/dev/null && exec bash; exec sh';
@@ -67,7 +67,8 @@ export function buildShellScript(
 }
 
 export function createCommandError(exitCode: number, errorText: string): AppError {
-  const detail = errorText.trim().slice(-MAX_DETAIL_LENGTH) || `Exit code ${exitCode}`;
+  const detail =
+    removeRuntimeWarnings(errorText).trim().slice(-MAX_DETAIL_LENGTH) || `Exit code ${exitCode}`;
   return new AppError('containerCommandFailed', `the runtime exited with ${exitCode}`, { detail });
 }
 
@@ -81,7 +82,7 @@ export function createListError({
     return new AppError('containerRuntimeMissing', message);
   }
   // Docker also warns "permission denied" about a config.json that an earlier `sudo docker` wrote.
-  if (PERMISSION_PATTERN.test(removeWarnings(stderr))) {
+  if (PERMISSION_PATTERN.test(removeRuntimeWarnings(stderr))) {
     return new AppError('containerPermissionDenied', message);
   }
   return DAEMON_PATTERN.test(stderr)

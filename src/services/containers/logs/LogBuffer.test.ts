@@ -97,3 +97,9 @@ test('bounds the number of lines', () => {
 test('bounds the total length of long lines', () => {
   expect(readRepeatedLine('x'.repeat(2000))).toHaveLength(MAX_LOG_LENGTH / 2000);
 });
+
+test('omits a warning of the runtime, but not the same text from the container', () => {
+  const warning = 'time="2027-01-08T16:53:12Z" level=warning msg="Using cgroups-v1"';
+
+  expect(readStreams(`${warning}\n${formatLine(1, warning)}`)).toEqual([warning]);
+});

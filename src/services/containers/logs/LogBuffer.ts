@@ -1,3 +1,4 @@
+import { isRuntimeWarning } from '../runtimeWarnings';
 import { compareTimestamps, parseLogLine, type LogLine } from './logLine';
 
 export const MAX_LOG_LINE_COUNT = 5000;
@@ -90,7 +91,8 @@ export class LogBuffer {
     let previousLevel = this.lines.at(-1)?.level ?? null;
     for (const rawLine of this.rawLines.splice(0)) {
       const { timestamp, text, level } = parseLogLine(rawLine, previousLevel);
-      if (this.skipReplayedLine(timestamp)) {
+      // A container's own warning starts with a timestamp, so it does not match.
+      if (isRuntimeWarning(rawLine) || this.skipReplayedLine(timestamp)) {
         continue;
       }
       if (this.hasDroppedLines || this.replay?.hasOverlap === false) {
@@ -107,7 +109,7 @@ export class LogBuffer {
     return this.lines;
   }
 
-  /** Returns whether the line was read before. The runtime's warnings repeat without a timestamp. */
+  /** Returns whether the line was read before. The runtime's messages repeat without a timestamp. */
   private skipReplayedLine(timestamp: string | null): boolean {
     const { replay } = this;
     if (!replay || timestamp === null) {
