@@ -1,4 +1,3 @@
-import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import os from 'node:os';
 import { createNodeSshTransport } from '../../dev/ssh/createNodeSshTransport';
@@ -10,24 +9,30 @@ import { METRIC_KINDS, type MetricReading } from '../../src/services/metrics/typ
 import { addSshdServer } from '../support/addSshdServer';
 import { createTestServices } from '../support/createTestServices';
 import { describeIfAvailable } from '../support/describeIfAvailable';
-import { findProgram } from '../support/requirements';
 import { connectRunner } from '../support/scriptRunner';
 import { createSshAccount } from '../support/sshAccount';
 import { startSshd, type Sshd } from '../support/sshd';
-import { startSudoSshd, SUDO_REQUIREMENTS } from '../support/sudoSshd';
+import { startSudoSshd, SUDO_REQUIREMENTS, type SudoSshdOptions } from '../support/sudoSshd';
 import { waitUntil } from '../support/waitUntil';
 
-/** Starts an sshd whose PATH begins with a directory that `installPrograms` fills. */
-function startSshdWithPath(
-  installPrograms: (directory: string) => void,
-  otherDirectories: string[] = [],
-) {
-  const account = createSshAccount('sh');
-  const programDirectory = account.createDirectory('bin');
-  installPrograms(programDirectory);
-  return startSshd({
-    account,
-    sessionEnvironment: { PATH: [programDirectory, ...otherDirectories].join(':') },
+const FULL_DISK_PATH = '/run/Full Disk';
+/**
+ * Runs in the sshd's private mount namespace, so that no result depends on the machine's own disks
+ * or interfaces: it adds a full disk, and makes loopback the only physical interface.
+ */
+const HOST_SCRIPT = `
+mkdir '${FULL_DISK_PATH}'
+mount -t tmpfs -o size=64k /dev/test-disk '${FULL_DISK_PATH}'
+head -c 65536 /dev/zero > '${FULL_DISK_PATH}/data'
+mount -t tmpfs tmpfs /sys
+mkdir -p /sys/class/net/lo/device
+`;
+
+function startHost({ setupScript = '', ...options }: Partial<SudoSshdOptions>) {
+  return startSudoSshd({
+    sudoPolicy: 'denied',
+    setupScript: HOST_SCRIPT + setupScript,
+    ...options,
   });
 }
 
@@ -45,27 +50,27 @@ async function openReader(sshd: Sshd) {
   };
 }
 
-function installBusyBox(directory: string) {
-  execFileSync(findProgram('busybox')!, ['--install', '-s', directory]);
+/** df answers in the background, and rates need two readings. */
+function hasDiskAndRates({ fileSystems, network }: MetricReading) {
+  return fileSystems.length > 0 && network !== null;
 }
 
-const SERVERS = [
-  {
-    program: 'bash',
-    startServer: () =>
-      startSshd({ sessionEnvironment: { LC_ALL: 'de_DE.UTF-8', BLOCK_SIZE: 'human-readable' } }),
+const HOST_OPTIONS_BY_PROGRAM: Record<string, Partial<SudoSshdOptions>> = {
+  bash: { sessionEnvironment: { LC_ALL: 'de_DE.UTF-8', BLOCK_SIZE: 'human-readable' } },
+  fish: { loginShell: 'fish' },
+  tcsh: { loginShell: 'tcsh' },
+  busybox: {
+    setupScript: 'mkdir /run/bin; "$(command -v busybox)" --install -s /run/bin',
+    sessionEnvironment: { PATH: '/run/bin' },
   },
-  { program: 'fish', startServer: () => startSshd({ loginShell: 'fish' }) },
-  { program: 'tcsh', startServer: () => startSshd({ loginShell: 'tcsh' }) },
-  { program: 'busybox', startServer: () => startSshdWithPath(installBusyBox) },
-];
+};
 
-for (const { program, startServer } of SERVERS) {
-  describeIfAvailable([program], `metrics with ${program} and noisy rc files`, () => {
+for (const [program, hostOptions] of Object.entries(HOST_OPTIONS_BY_PROGRAM)) {
+  describeIfAvailable([...SUDO_REQUIREMENTS, program], `with ${program} and noisy rc files`, () => {
     let sshd: Sshd;
 
     beforeAll(async () => {
-      sshd = await startServer();
+      sshd = await startHost(hostOptions);
       for (const rcPath of ['.bashrc', '.tcshrc', '.config/fish/config.fish']) {
         sshd.writeFile(rcPath, 'echo "MemTotal: 1 kB"\n');
       }
@@ -89,24 +94,25 @@ for (const { program, startServer } of SERVERS) {
         cpuPct: expect.any(Number),
         memUsedMb: expect.any(Number),
         memTotalMb: Math.round(os.totalmem() / 1024 ** 2),
+        diskUsedPct: 100,
         netRxBps: expect.any(Number),
         netTxBps: expect.any(Number),
       });
     });
 
-    test('reads cores, load, uptime, swap and the size of the root file system', async () => {
+    test('reads the details that a sample does not store', async () => {
       const readUntil = await openReader(sshd);
-      const { blocks, bsize } = fs.statfsSync('/');
 
-      const reading = await readUntil(({ fileSystems }) => fileSystems.length > 0);
+      const reading = await readUntil(hasDiskAndRates);
 
       expect(reading).toMatchObject({
         cpuCount: expect.any(Number),
         loadAverages: [expect.any(Number), expect.any(Number), expect.any(Number)],
         uptimeSec: expect.closeTo(os.uptime(), -2),
         swap: { totalBytes: expect.any(Number) },
+        network: { interfaceNames: ['lo'] },
         fileSystems: expect.arrayContaining([
-          expect.objectContaining({ mountPath: '/', totalBytes: blocks * bsize }),
+          expect.objectContaining({ mountPath: FULL_DISK_PATH, totalBytes: 65_536 }),
         ]),
       });
     });
@@ -127,13 +133,14 @@ describe('with a df that hangs', () => {
   const HANGING_DF = `#!/bin/sh
 echo started >>"$HOME/df.log"
 while [ -e "$HOME/hang" ]; do sleep 0.1; done
-exec ${findProgram('df')} "$@"`;
+echo '/dev/test-disk 100 40 60 40% /'`;
   const releaseDf = () => fs.rmSync(`${sshd.homeDirectory}/hang`, { force: true });
 
   beforeEach(async () => {
-    const installDf = (directory: string) =>
-      fs.writeFileSync(`${directory}/df`, HANGING_DF, { mode: 0o755 });
-    sshd = await startSshdWithPath(installDf, ['/usr/bin', '/bin']);
+    const account = createSshAccount('sh');
+    account.writeFile('bin/df', HANGING_DF, 0o755);
+    const sessionEnvironment = { PATH: `${account.homeDirectory}/bin:/usr/bin:/bin` };
+    sshd = await startSshd({ account, sessionEnvironment });
     sshd.writeFile('hang', '');
     sshd.writeFile('df.log', '');
   });
@@ -181,10 +188,9 @@ describeIfAvailable(SUDO_REQUIREMENTS, 'with an unreadable /proc/stat', () => {
   let sshd: Sshd;
 
   beforeAll(async () => {
-    // The mount exists only in the private namespace of this sshd.
     const setupScript =
       'root_file=$(mktemp); mount --bind "$root_file" /proc/stat; rm "$root_file"';
-    sshd = await startSudoSshd({ sudoPolicy: 'denied', setupScript });
+    sshd = await startHost({ setupScript });
   });
 
   afterAll(() => sshd.stop());
@@ -192,9 +198,7 @@ describeIfAvailable(SUDO_REQUIREMENTS, 'with an unreadable /proc/stat', () => {
   test('reports disk and memory without CPU', async () => {
     const readUntil = await openReader(sshd);
 
-    const reading = await readUntil(
-      ({ fileSystems, network }) => fileSystems.length > 0 && network,
-    );
+    const reading = await readUntil(hasDiskAndRates);
 
     expect(reading).toMatchObject({ cpuPct: null, memory: { totalBytes: os.totalmem() } });
   });

@@ -20,6 +20,9 @@ import {
  * A hung mount blocks df beyond the reach of any signal. So df runs in the background, one at a
  * time, and has stderr to itself. `-l` skips network mounts, but BusyBox rejects it; the end marker
  * names the options that worked.
+ *
+ * A bridge, a bond or a tunnel can have any name, but no `device` in sysfs. Inside LXC or OpenVZ no
+ * interface has one, so the names decide there.
  */
 export const LINUX_FUNCTIONS = `
 print_proc() {
@@ -29,7 +32,17 @@ print_proc() {
   [ -r /proc/meminfo ] && while read -r proc_line; do
     case $proc_line in Mem* | Swap* | Buffers* | Cached*) echo "$proc_line" ;; esac
   done </proc/meminfo
-  grep -v -E '${VIRTUAL_INTERFACE_PATTERN}' /proc/net/dev
+  print_physical_interfaces || grep -v -E '${VIRTUAL_INTERFACE_PATTERN}' /proc/net/dev
+}
+print_physical_interfaces() {
+  has_physical_interface=false
+  [ -r /proc/net/dev ] && while read -r proc_line; do
+    if [ -e "/sys/class/net/\${proc_line%%:*}/device" ]; then
+      echo "physical $proc_line"
+      has_physical_interface=true
+    fi
+  done </proc/net/dev
+  $has_physical_interface
 }
 print_df() {
   df "$1" 2>/dev/null | grep -v -E '${PSEUDO_FILE_SYSTEM_PATTERN}' && echo "end-of-df $1"

@@ -83,6 +83,16 @@ describe('network', () => {
     expect(buildCounters({ [name]: [1, 1] }).size).toBe(0);
   });
 
+  test.each(['venet0', 'host0'])('counts %s, the only interface of a system container', name => {
+    expect(buildCounters({ [name]: [1, 1] }).size).toBe(1);
+  });
+
+  test('counts a physical interface whatever its name', () => {
+    const counters = parseInterfaceCounters('physical vnet0: 1 0 0 0 0 0 0 0 2 0 0 0 0 0 0 0');
+
+    expect(counters.get('vnet0')).toEqual({ rxBytes: 1, txBytes: 2 });
+  });
+
   test('keeps the other interfaces when one counter wraps', () => {
     const previous = buildCounters({ eth0: [4_294_960_000, 0], eth1: [0, 0] });
     const current = buildCounters({ eth0: [500, 0], eth1: [600, 0] });

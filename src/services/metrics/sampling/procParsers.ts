@@ -16,8 +16,11 @@ const VIRTUAL_INTERFACE_PREFIXES = [
 export const VIRTUAL_INTERFACE_PATTERN = `^ *(lo|(${VIRTUAL_INTERFACE_PREFIXES})[^:]*|[^:]+[.][0-9]+):`;
 const VIRTUAL_INTERFACE_LINE = new RegExp(VIRTUAL_INTERFACE_PATTERN);
 
-/** Values 1 and 9 are the received and sent bytes. Old kernels omit the space after the colon. */
-const INTERFACE_LINE = /^ *([^\s:]+): *(\d+)(?: +\d+){7} +(\d+)/;
+/**
+ * Values 1 and 9 are the received and sent bytes. Old kernels omit the space after the colon. The
+ * sample script adds "physical" where sysfs confirms it.
+ */
+const INTERFACE_LINE = /^(physical )? *([^\s:]+): *(\d+)(?: +\d+){7} +(\d+)/;
 
 export interface CpuCounters {
   idleTicks: number;
@@ -90,9 +93,9 @@ export function parseUptimeSec(text: string): number | null {
 export function parseInterfaceCounters(text: string): InterfaceCounters {
   const counters: InterfaceCounters = new Map();
   for (const line of text.split('\n')) {
-    const match = INTERFACE_LINE.exec(line);
-    if (match && !VIRTUAL_INTERFACE_LINE.test(line)) {
-      counters.set(match[1], { rxBytes: Number(match[2]), txBytes: Number(match[3]) });
+    const [, physicalMarker, name, rxBytes, txBytes] = INTERFACE_LINE.exec(line) ?? [];
+    if (name && (physicalMarker || !VIRTUAL_INTERFACE_LINE.test(line))) {
+      counters.set(name, { rxBytes: Number(rxBytes), txBytes: Number(txBytes) });
     }
   }
   return counters;
