@@ -15,7 +15,7 @@ async function renderContainersTab(hostname = 'web-02.example.com') {
   const stopPolling = jest.fn();
   jest.spyOn(serverContainers, 'startPolling').mockReturnValue(stopPolling);
   const user = await renderRoute(services, 'ServerDetail', { serverId, tab: 'containers' });
-  return { user, serverContainers, stopPolling, machine: transport.getMachine(hostname) };
+  return { user, services, serverContainers, stopPolling, machine: transport.getMachine(hostname) };
 }
 
 function getButton(name: string | RegExp) {
@@ -78,6 +78,14 @@ test('stops refreshing behind another tab', async () => {
   await user.press(screen.getByRole('tab', { name: 'AI' }));
 
   await waitFor(() => expect(stopPolling).toHaveBeenCalledTimes(1));
+});
+
+test('stops refreshing in the background', async () => {
+  const { services, stopPolling } = await renderContainersTab();
+
+  await act(() => services.platform.lifecycle.setActivity('background'));
+
+  expect(stopPolling).toHaveBeenCalledTimes(1);
 });
 
 test('shows limited support for Windows', async () => {

@@ -4,6 +4,7 @@ import { ConnectionGate } from '../../components/connection/ConnectionGate';
 import { LimitedSupportState } from '../../components/LimitedSupportState';
 import { EmptyState, ErrorNotice, LoadingState } from '../../components/ui';
 import { useConnectionState } from '../../hooks/useConnectionState';
+import { useIsInBackground } from '../../hooks/useIsInBackground';
 import { useIsVisible } from '../../hooks/useIsVisible';
 import { useRecord } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
@@ -18,12 +19,14 @@ function ConnectedContainers({ serverId }: { serverId: string }): ReactNode {
     useServerContainers(serverId);
   const isConnected = useConnectionState(serverId)?.status === 'connected';
   const isVisible = useIsVisible();
+  const isInBackground = useIsInBackground();
+  const shouldPoll = isConnected && isVisible && !isInBackground;
   const [isCreating, setIsCreating] = useState(false);
 
   // A change of access starts polling again, so that the other list loads at once.
   useEffect(
-    () => (isVisible && isConnected ? serverContainers.startPolling() : undefined),
-    [isConnected, isVisible, preferredRuntimeName, serverContainers, usesSudo],
+    () => (shouldPoll ? serverContainers.startPolling() : undefined),
+    [preferredRuntimeName, serverContainers, shouldPoll, usesSudo],
   );
 
   function renderContent(): ReactNode {

@@ -1,5 +1,6 @@
-import { useCallback, useState, useSyncExternalStore } from 'react';
+import { useState } from 'react';
 import { useHasOpenOverlay } from '../../hooks/useHasOpenOverlay';
+import { useIsInBackground } from '../../hooks/useIsInBackground';
 import { useIsVisible } from '../../hooks/useIsVisible';
 import { useServices } from '../../hooks/useServices';
 
@@ -15,14 +16,7 @@ export interface TerminalFocus {
 export function useTerminalFocus(): TerminalFocus {
   const { lifecycle } = useServices().platform;
   const [isFocusRequested, setFocusRequested] = useState(true);
-  const subscribeToLifecycle = useCallback(
-    (listener: () => void) => lifecycle.subscribe(listener),
-    [lifecycle],
-  );
-  const isInBackground = useSyncExternalStore(
-    subscribeToLifecycle,
-    () => lifecycle.getActivity() === 'background',
-  );
+  const isInBackground = useIsInBackground();
   const isVisible = useIsVisible();
   const hasOpenOverlay = useHasOpenOverlay();
   const isFocused = isFocusRequested && isVisible && !hasOpenOverlay && !isInBackground;

@@ -1,4 +1,5 @@
 import type { CodeToken } from '../../../components/code/types';
+import { escapeRegExp } from '../../../utils/escapeRegExp';
 
 type MarkedToken = CodeToken & { isMatch?: boolean };
 
@@ -20,7 +21,7 @@ export function markMatches(tokens: CodeToken[], query: string): MarkedToken[] {
     return tokens;
   }
   const text = tokens.map(token => token.text).join('');
-  const pattern = new RegExp(query.replace(/[.*+?^${}()|[\]\\]/g, '\\$&'), 'gi');
+  const pattern = new RegExp(escapeRegExp(query), 'gi');
   const markedTokens: MarkedToken[] = [];
   let endIndex = 0;
   for (const match of [...text.matchAll(pattern)].slice(0, MAX_MATCH_COUNT)) {

@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useConnectionState } from '../../../hooks/useConnectionState';
+import { useIsInBackground } from '../../../hooks/useIsInBackground';
 import { useIsVisible } from '../../../hooks/useIsVisible';
 import { ContainerLog } from '../../../services/containers/logs/ContainerLog';
 import type { ContainerInfo } from '../../../services/containers/types';
@@ -29,8 +30,9 @@ export function useContainerLog(
   const hasLoaded = useStore(log.store, ({ lines }) => lines !== null);
   const isConnected = useConnectionState(serverId)?.status === 'connected';
   const isVisible = useIsVisible();
+  const isInBackground = useIsInBackground();
   const [shouldFollow, setShouldFollow] = useState(true);
-  const canRead = isPaneOpen && isVisible && isConnected && state !== 'unknown';
+  const canRead = isPaneOpen && isVisible && !isInBackground && isConnected && state !== 'unknown';
   const isActive = canRead && (shouldFollow || !hasLoaded);
   const isRunning = state === 'running' || state === 'restarting';
 

@@ -27,7 +27,7 @@ export function ListFooter({ serverId, containers, isStale }: Props): ReactNode 
   const { isCompact } = useLayout();
   const usage = sumUsage(statsById, containers);
   const totalTexts = [
-    `${countRunning(containers)} of ${containers.length} running`,
+    containers.length > 0 && `${countRunning(containers)} of ${containers.length} running`,
     usage && `${formatCpuPercent(usage.cpuPct)} CPU`,
     usage && `${formatBytes(usage.memoryBytes)}${isCompact ? '' : ' memory'}`,
     hasStatsFailed && 'CPU and memory unavailable',
