@@ -4,6 +4,7 @@ import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsVisible } from '../../hooks/useIsVisible';
 import type { Toast } from '../../stores/Dialogs';
 import { createThemedStyles, radius, spacing } from '../../theme';
 import { AppText, Icon, Row } from '../ui';
@@ -20,15 +21,20 @@ interface Props {
 export function ToastView({ toast, onExpire }: Props): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isVisible = useIsVisible();
   useAnnouncement(`${toast.title}. ${toast.message ?? ''}`);
 
   useEffect(() => {
+    // An error that occurs behind the lock waits until the user can read it.
+    if (toast.isError && !isVisible) {
+      return undefined;
+    }
     const timer = setTimeout(
       onExpire,
       toast.isError ? ERROR_DURATION_MS : CONFIRMATION_DURATION_MS,
     );
     return () => clearTimeout(timer);
-  }, [onExpire, toast]);
+  }, [isVisible, onExpire, toast]);
 
   return (
     <View style={[styles.layout, { top: insets.top + spacing.sm }]}>

@@ -1,7 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard, TextInput } from 'react-native';
 import { createTestServices } from '../../../test/support/createTestServices';
 import { renderWithServices } from '../../../test/support/renderWithServices';
-import { TextField } from '../../components/ui';
 import { LockGate } from './LockGate';
 
 async function renderInBackground() {
@@ -11,7 +11,7 @@ async function renderInBackground() {
   biometrics.biometryType = 'faceId';
   await renderWithServices(
     <LockGate>
-      <TextField label="Hostname" />
+      <TextInput aria-label="Hostname" />
     </LockGate>,
     services,
   );
@@ -42,4 +42,15 @@ test('falls back to the passcode when biometrics fail', async () => {
 
   expect(screen.getByText('Enter your passcode')).toBeVisible();
   expect(screen.queryByLabelText('Hostname')).toBeNull();
+});
+
+test('dismisses the keyboard when a field behind the lock takes focus', async () => {
+  const { biometrics, returnToForeground } = await renderInBackground();
+  biometrics.isBiometricMatch = false;
+  await returnToForeground();
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  fireEvent(screen.getByLabelText('Hostname', { includeHiddenElements: true }), 'focus');
+
+  expect(dismissKeyboard).toHaveBeenCalled();
 });

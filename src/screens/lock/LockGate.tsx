@@ -20,7 +20,13 @@ export function LockGate({ children }: { children: ReactNode }): ReactNode {
 
   return (
     <Fill>
-      <Fill collapsable={false} aria-hidden={isConcealed} style={isConcealed && styles.concealed}>
+      <Fill
+        collapsable={false}
+        aria-hidden={isConcealed}
+        // Focus events bubble, so this also reaches a field that mounts with autoFocus.
+        onFocus={isLocked ? () => Keyboard.dismiss() : undefined}
+        style={isConcealed && styles.concealed}
+      >
         <VisibilityContext value={!isLocked}>{children}</VisibilityContext>
       </Fill>
       {isLocked && (

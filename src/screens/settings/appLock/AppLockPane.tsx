@@ -12,7 +12,12 @@ import { PasscodeSheet, type PasscodeTask } from './PasscodeSheet';
 const TIMEOUT_CHOICES_SEC = [0, 60, 300, 900, 3600];
 
 function formatTimeout(timeoutSec: number): string {
-  return timeoutSec === 0 ? 'Immediately' : `After ${formatCount(timeoutSec / 60, 'minute')}`;
+  if (timeoutSec === 0) {
+    return 'Immediately';
+  }
+  return timeoutSec < 3600
+    ? `After ${formatCount(timeoutSec / 60, 'minute')}`
+    : `After ${formatCount(timeoutSec / 3600, 'hour')}`;
 }
 
 export function useAppLockSummary(): string {
