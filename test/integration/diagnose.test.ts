@@ -15,10 +15,10 @@ import { FakeLlmServer } from '../support/FakeLlmServer';
 import { PODMAN_REQUIREMENTS, startPodmanSshd, type PodmanSshd } from '../support/podmanSshd';
 import { createUniqueSleep } from '../support/scriptRunner';
 import type { Sshd } from '../support/sshd';
-import { startSudoSshd, SUDO_REQUIREMENTS } from '../support/sudoSshd';
+import { buildHideProgramScript, startSudoSshd, SUDO_REQUIREMENTS } from '../support/sudoSshd';
 import { waitUntil } from '../support/waitUntil';
 
-/** Runs in the sshd's private mount namespace. The overlay's whiteout files hide three programs there. */
+/** Runs in the sshd's private mount namespace. The overlay's whiteout file removes vmstat there. */
 const UNHEALTHY_HOST_SCRIPT = `
 mount -t tmpfs tmpfs /var
 mount -t tmpfs tmpfs /home
@@ -32,9 +32,10 @@ chmod 600 /var/log/syslog
 mount -t tmpfs tmpfs /etc/init.d
 printf '#!/bin/sh\\necho "web is not running"; exit 3\\n' > /etc/init.d/web
 chmod 755 /etc/init.d/web
-for name in vmstat docker podman; do mknod /run/upper/$name c 0 0; done
+mknod /run/upper/vmstat c 0 0
 mount -t overlay -o lowerdir=/usr/bin,upperdir=/run/upper,workdir=/run/work overlay /usr/bin
-mount -t tmpfs tmpfs /usr/local/bin
+${buildHideProgramScript('docker')}
+${buildHideProgramScript('podman')}
 `;
 
 async function connectDiagnosis(sshd: Sshd, scope?: DiagnosisScope) {
@@ -63,12 +64,22 @@ describeIfAvailable([...SUDO_REQUIREMENTS, 'ss', 'service'], 'Diagnose through s
   });
   afterAll(() => sshd.stop());
 
-  test('the report shows a full disk, exhausted inodes and the ports in use', async () => {
+  test('the report shows a full disk', async () => {
     const { getReport } = await diagnoseServer(sshd);
 
     expect(getReport()).toMatch(/64K +0 +100% \/var\/full$/m);
+  });
+
+  test('the report shows exhausted inodes', async () => {
+    const { getReport } = await diagnoseServer(sshd);
+
     expect(getReport()).toMatch(/3 +0 +100% \/var\/inodes$/m);
-    expect(getReport()).toContain(`127.0.0.1:${sshd.port}`);
+  });
+
+  test('a probe shows the ports in use', async () => {
+    const { diagnosis } = await diagnoseServer(sshd);
+
+    expect(getProbeResult(diagnosis, 'Listening ports').stdout).toContain(`127.0.0.1:${sshd.port}`);
   });
 
   test('a missing tool does not stop the other probes', async () => {

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { readContainerFixture } from './containerFixtures';
 import { findProgram } from './requirements';
-import { startSudoSshd, SUDO_REQUIREMENTS } from './sudoSshd';
+import { buildHideProgramScript, startSudoSshd, SUDO_REQUIREMENTS } from './sudoSshd';
 import { createTemporaryDirectory } from './temporaryDirectory';
 
 /** For `describeIfAvailable`. BusyBox must be the static build, because it is the whole image. */
@@ -20,9 +20,7 @@ export const IDLE_SCRIPT = 'trap exit TERM; sleep 900 & wait';
  */
 const SETUP_SCRIPT = `mount -t tmpfs tmpfs /dev/shm
 mount -t tmpfs tmpfs /var/lib
-for directory in /usr/local/bin /usr/local/sbin /usr/bin /usr/sbin /bin /snap/bin; do
-  if [ -f "$directory/docker" ]; then mount --bind /dev/null "$directory/docker"; fi
-done
+${buildHideProgramScript('docker')}
 echo $$ > sshd.pid`;
 
 const runProgram = promisify(execFile);

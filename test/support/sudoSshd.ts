@@ -25,6 +25,15 @@ export interface SudoSshdOptions extends Omit<SshdOptions, 'account' | 'commandP
   setupScript?: string;
 }
 
+/** Returns a `setupScript` after which no script finds the machine's own `programName`. */
+export function buildHideProgramScript(programName: string) {
+  return `for prefix in '' /usr /usr/local /snap /opt/homebrew; do
+  for program in "$prefix/bin/${programName}" "$prefix/sbin/${programName}"; do
+    if [ -f "$program" ]; then mount --bind /dev/null "$program"; fi
+  done
+done`;
+}
+
 /** Returns the content of each private file, by its path in /etc. */
 function buildEtcFiles(account: SshAccount, { sudoPolicy, sudoersLines = [] }: SudoSshdOptions) {
   const passwdLines = fs.readFileSync(account.environment.NSS_WRAPPER_PASSWD, 'utf8').split('\n');

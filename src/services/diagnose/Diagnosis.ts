@@ -75,11 +75,7 @@ export class Diagnosis {
     if (this.hasChosenSudo || hasSudoAccess) {
       await this.repeatDeniedProbes();
     }
-    if (this.controller.signal.aborted) {
-      this.store.setState({ phase: 'idle' });
-    } else {
-      await this.sendReport(prompts);
-    }
+    await this.sendReport(prompts);
   }
 
   /** Asks for new findings if sudo works, and otherwise keeps the present ones. Never rejects. */
@@ -175,7 +171,11 @@ export class Diagnosis {
   }
 
   private async sendReport(prompts: RequestPrompts): Promise<void> {
-    const attachment = buildProbeReport(this.store.getState().results);
+    const attachment = await buildProbeReport(this.store.getState().results);
+    if (this.controller.signal.aborted) {
+      this.store.setState({ phase: 'idle' });
+      return;
+    }
     this.store.setState({ phase: 'reported' });
     await this.session.sendMessage({ ...buildQuestion(this.scope), attachment }, prompts);
   }

@@ -10,6 +10,8 @@ import type { Probe, ProbeResult, ProbeStatus } from './types';
 const MAX_STDERR_LENGTH = 240;
 /** Redacted but never sent, because a secret that the excerpt cuts in two is not recognized. */
 const REDACTION_MARGIN_LENGTH = 4000;
+/** Redacting a few secrets shortens an excerpt by less than this, so it needs no second, longer one. */
+const EXPECTED_REMOVED_LENGTH = 500;
 const OMISSION_MARKER = '[… more omitted …]';
 const SECTION_SEPARATOR = '\n\n';
 
@@ -49,39 +51,67 @@ function truncateOutput(text: string, maxLength: number, keptPart: Probe['keptPa
     : text.slice(0, keptLength).replace(/[\ud800-\udbff]$/, '') + OMISSION_MARKER;
 }
 
+/** Redacting every output in one task would block touches and rendering for seconds. */
+async function redactInNewTask(text: string): Promise<string> {
+  await new Promise<void>(resolve => setTimeout(resolve, 0));
+  return prepareOutgoingText(text, Infinity).text;
+}
+
 /** Redaction is slow on Hermes, so this reads only enough of `output` to return `minLength` characters. */
-function redactOutput(output: string, minLength: number, keptPart: Probe['keptPart']): string {
+async function redactOutput(
+  output: string,
+  minLength: number,
+  keptPart: Probe['keptPart'],
+): Promise<string> {
   const requiredLength = minLength + REDACTION_MARGIN_LENGTH;
-  for (let excerptLength = requiredLength; excerptLength < output.length; excerptLength *= 2) {
-    const { text } = prepareOutgoingText(truncateOutput(output, excerptLength, keptPart), Infinity);
+  const firstLength = requiredLength + EXPECTED_REMOVED_LENGTH;
+  for (let excerptLength = firstLength; excerptLength < output.length; excerptLength *= 2) {
+    const text = await redactInNewTask(truncateOutput(output, excerptLength, keptPart));
     if (text.length >= requiredLength) {
       return truncateOutput(text, text.length - REDACTION_MARGIN_LENGTH, keptPart).trimEnd();
     }
   }
-  return prepareOutgoingText(output, Infinity).text.trimEnd();
+  return output === '' ? '' : (await redactInNewTask(output)).trimEnd();
 }
 
-function formatSectionHeader({ probe, status, stderr, usedSudo }: ProbeResult): string {
+/** df lists mounts in the order of mounting, so truncation could remove the one that is full. */
+function sortFullestFirst(table: string): string {
+  const [header, ...lines] = table.trimEnd().split('\n');
+  const rows = lines.map(line => ({ line, usedPct: Number(/ (\d+)% /.exec(line)?.[1] ?? 0) }));
+  rows.sort((left, right) => right.usedPct - left.usedPct);
+  return [header, ...rows.map(row => row.line)].join('\n');
+}
+
+async function buildSectionHeader({
+  probe,
+  status,
+  stderr,
+  usedSudo,
+}: ProbeResult): Promise<string> {
+  const errorText = await redactOutput(stderr, MAX_STDERR_LENGTH, 'head');
   const note = STATUS_NOTES[status];
   const lines = [
     note ? `# ${probe.title} (${note})` : `# ${probe.title}`,
     `${usedSudo ? 'root' : ''}$ ${probe.command}`,
-    truncateOutput(redactOutput(stderr, MAX_STDERR_LENGTH, 'head'), MAX_STDERR_LENGTH, 'head'),
+    truncateOutput(errorText, MAX_STDERR_LENGTH, 'head'),
   ];
   return `${lines.filter(Boolean).join('\n')}\n`;
 }
 
 /** Returns the redacted text that the model receives, in which no probe can crowd out another. */
-export function buildProbeReport(results: ProbeResult[]): OutgoingText {
-  const headers = results.map(formatSectionHeader);
+export async function buildProbeReport(results: ProbeResult[]): Promise<OutgoingText> {
   const estimatedLengths = allocateLengths(
     results.map(({ stdout }) => stdout.length),
     MAX_OUTGOING_LENGTH,
   );
-  const outputs = results.map(
-    ({ probe, stdout }, index) =>
-      redactOutput(stdout, estimatedLengths[index], probe.keptPart) || '(no output)',
-  );
+  const headers: string[] = [];
+  const outputs: string[] = [];
+  for (const [index, result] of results.entries()) {
+    const { keptPart, isUsageTable } = result.probe;
+    const stdout = isUsageTable ? sortFullestFirst(result.stdout) : result.stdout;
+    headers.push(await buildSectionHeader(result));
+    outputs.push((await redactOutput(stdout, estimatedLengths[index], keptPart)) || '(no output)');
+  }
   const maxLengths = allocateLengths(
     outputs.map(output => output.length),
     MAX_OUTGOING_LENGTH - headers.join(SECTION_SEPARATOR).length,

@@ -23,6 +23,8 @@ export interface Probe {
   command: string;
   /** The part of long output that is sent. Defaults to `head`; a log needs `tail`. */
   keptPart?: 'head' | 'tail';
+  /** Set for df, whose fullest rows are sent first. */
+  isUsageTable?: boolean;
   readsJournal?: boolean;
   /** Set if `command` redirects stderr to stdout, where its own errors then appear. */
   mergesStreams?: boolean;

@@ -24,15 +24,16 @@ export const RESOURCE_PROBES: Record<ServiceManager, Probe[]> = {
       keptPart: 'tail',
       readsJournal: true,
     },
-    { title: 'Disk space', command: `df -h ${REAL_FILE_SYSTEMS}` },
-    { title: 'Inodes', command: `df -i ${REAL_FILE_SYSTEMS}` },
+    { title: 'Disk space', command: `df -h ${REAL_FILE_SYSTEMS}`, isUsageTable: true },
+    { title: 'Inodes', command: `df -i ${REAL_FILE_SYSTEMS}`, isUsageTable: true },
     { title: 'Listening ports', command: 'ss -tulnp' },
   ],
   initScripts: [
     LINUX_MEMORY,
     { title: 'Out-of-memory kills', command: `dmesg | ${OOM_FILTER}`, keptPart: 'tail' },
-    { title: 'Disk space', command: 'df -h' },
-    { title: 'Inodes', command: 'df -i' },
+    // Without -P, BusyBox wraps the row of a long device name, as LVM has them.
+    { title: 'Disk space', command: 'df -hP', isUsageTable: true },
+    { title: 'Inodes', command: 'df -iP', isUsageTable: true },
     { title: 'Listening ports', command: 'ss -tulnp || netstat -tulnp || netstat -tuln' },
   ],
   launchd: [
