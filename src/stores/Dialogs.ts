@@ -116,6 +116,13 @@ export class Dialogs {
     this.store.setState(({ queue }) => ({ queue: queue.filter(dialog => dialog.id !== id) }));
   }
 
+  /** Closes every dialog, as if the user had cancelled it. */
+  cancelDialogs(): void {
+    const { queue } = this.store.getState();
+    this.store.setState({ queue: [] });
+    queue.filter(dialog => dialog.kind === 'choice').forEach(dialog => dialog.resolveChoice(null));
+  }
+
   private enqueueDialog(content: DialogContent): void {
     this.nextId += 1;
     this.store.setState(({ queue }) => ({ queue: [...queue, { ...content, id: this.nextId }] }));

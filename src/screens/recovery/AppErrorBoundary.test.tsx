@@ -1,7 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { renderAsync, screen, userEvent } from '@testing-library/react-native';
 import { createTestServices } from '../../../test/support/createTestServices';
 import { renderWithServices } from '../../../test/support/renderWithServices';
-import { AppText } from '../../components/ui';
+import { AppProviders } from '../../components/AppProviders';
+import { OverlayHost } from '../../components/dialogs/OverlayHost';
+import { AppText, Button } from '../../components/ui';
+import { useDialogs } from '../../hooks/useDialogs';
 import { AppErrorBoundary } from './AppErrorBoundary';
 
 async function renderFailedScreen() {
@@ -36,4 +39,38 @@ test('shows the screens again', async () => {
   await user.press(screen.getByRole('button', { name: 'Back to servers' }));
 
   expect(screen.getByText('Recovered')).toBeVisible();
+});
+
+test('closes a dialog that failed to render', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  function FailingDetails() {
+    throw new TypeError('render failed');
+  }
+  function Trigger() {
+    const dialogs = useDialogs();
+    const request = { title: 'Run?', confirmLabel: 'Run', details: <FailingDetails /> };
+    return (
+      <Button
+        label="Open"
+        onPress={() => {
+          dialogs.confirmAction(request);
+        }}
+      />
+    );
+  }
+  await renderAsync(
+    <AppProviders services={await createTestServices()} onRestart={jest.fn()}>
+      <AppErrorBoundary>
+        <OverlayHost>
+          <Trigger />
+        </OverlayHost>
+      </AppErrorBoundary>
+    </AppProviders>,
+  );
+  await userEvent.press(screen.getByRole('button', { name: 'Open' }));
+  await screen.findByRole('button', { name: 'Share report' });
+
+  await userEvent.press(screen.getByRole('button', { name: 'Back to servers' }));
+
+  expect(screen.getByRole('button', { name: 'Open' })).toBeVisible();
 });
