@@ -30,6 +30,19 @@ test("redacts a saved server's username and hostname", async () => {
   expect(report.text).toContain('lost [server]@[server]:22');
 });
 
+test.each([
+  ['a name with spaces and accents', { name: 'Büro NAS (alt)' }, 'Büro NAS (alt)'],
+  ['an IPv6 address', { hostname: '2001:db8::7' }, '2001:db8::7'],
+  ['the IPv4 address that a hostname resolved to', {}, '192.0.2.44'],
+])('redacts %s', async (_title, fields, text) => {
+  const { crashReports, servers } = await createTestServices();
+  await servers.saveRecord(buildServer(fields));
+
+  const report = await crashReports.recordError(`lost ${text} again`);
+
+  expect(report.text).toContain('lost [server] again');
+});
+
 test('keeps the newest 20 reports', async () => {
   const { crashReports } = await createTestServices();
 

@@ -1,13 +1,11 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
-import { APP_VERSION } from '../../utils/appVersion';
-import { redactSecrets } from '../ai/redaction';
 import type { CoreServices } from '../createCoreServices';
 import type { LocalCollection } from '../storage/LocalCollection';
 import type { SettingsGroup } from '../storage/SettingsGroup';
+import { formatCrashReport } from './formatCrashReport';
 
 const MAX_REPORT_COUNT = 20;
-const MAX_REPORT_LENGTH = 16_000;
 
 const crashReportSchema = z.object({ id: z.string(), createdAt: z.number(), text: z.string() });
 export type CrashReport = z.infer<typeof crashReportSchema>;
@@ -39,7 +37,7 @@ export class CrashReports {
     const report = {
       id: crypto.randomUUID(),
       createdAt: clock.getTime(),
-      text: this.formatReport(error, componentStack),
+      text: formatCrashReport(error, componentStack, this.core.servers.listRecords()),
     };
     return this.saveReport(report).then(
       () => report,
@@ -68,20 +66,5 @@ export class CrashReports {
       items.slice(MAX_REPORT_COUNT).map(({ id }) => this.collection.deleteRecord(id)),
     );
     await this.loadReports();
-  }
-
-  private formatReport(error: unknown, componentStack: string): string {
-    const stack = (error instanceof Error && error.stack) || String(error);
-    const serverWords = new Set(
-      this.core.servers
-        .listRecords()
-        .flatMap(({ name, hostname, username }) => [name, hostname, username])
-        .map(word => word.toLowerCase()),
-    );
-    const redactedText = redactSecrets(`${stack}\n${componentStack}`).text.replace(
-      /\w+(?:[.-]\w+)*/g,
-      word => (serverWords.has(word.toLowerCase()) ? '[server]' : word),
-    );
-    return `${redactedText.slice(0, MAX_REPORT_LENGTH).trim()}\n\nRackside ${APP_VERSION}`;
   }
 }

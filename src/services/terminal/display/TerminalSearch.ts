@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { escapeRegExp } from '../../../utils/escapeRegExp';
 import { mapTextToCells, readLogicalLine, readLogicalLines } from '../emulator/bufferText';
 import { LineAnchor } from '../emulator/LineAnchor';
 import type { TerminalEmulator } from '../emulator/TerminalEmulator';
@@ -53,7 +54,7 @@ export class TerminalSearch {
   /** Counts the matches and shows the newest. An empty `query` ends the search. */
   async setQuery(query: string): Promise<void> {
     clearTimeout(this.recountTimer);
-    this.pattern = query ? new RegExp(query.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&'), 'gi') : null;
+    this.pattern = query ? new RegExp(escapeRegExp(query), 'gi') : null;
     this.setMatches([], null);
     this.store.setState({ query, matchCount: null, matchIndex: 0 });
     if (this.pattern && (await this.scanBuffer())) {
@@ -81,7 +82,7 @@ export class TerminalSearch {
     if (!this.pattern) {
       return [];
     }
-    const { buffer } = this.emulator;
+    const { buffer } = this.viewport;
     const queryLength = this.store.getState().query.length;
     const current = this.getCurrentMatch();
     return readLogicalLines(buffer, startIndex, endIndex).flatMap(line => {
