@@ -9,10 +9,12 @@ export async function runReactNativeCli(
   cliArguments: string[],
   environment: Record<string, string> = {},
 ): Promise<string> {
+  // Metro caches in the temporary directory, and the TMPDIR of a Jest run starts empty each time.
+  const env = { ...process.env, TMPDIR: undefined, ...environment };
   const { stdout } = await promisify(execFile)(
     process.execPath,
     ['node_modules/react-native/cli.js', ...cliArguments],
-    { cwd: PROJECT_DIRECTORY, env: { ...process.env, ...environment }, maxBuffer: Infinity },
+    { cwd: PROJECT_DIRECTORY, env, maxBuffer: Infinity },
   );
   return stdout;
 }
