@@ -5,6 +5,7 @@ import type { SettingsGroup } from '../storage/SettingsGroup';
 import { WakeOnLan } from '../wakeOnLan/WakeOnLan';
 import { LastSeenTimes } from './LastSeenTimes';
 import { ReachabilityMonitor } from './ReachabilityMonitor';
+import { closeRedirectedConnections } from './redirectedServers';
 import { serverListSettingsSchema, type ServerListSettings } from './serverList';
 
 export interface ServerServices {
@@ -39,6 +40,7 @@ export async function createServerServices(
   addCleanup(() => lastSeenTimes.dispose());
   addCleanup(() => reachability.dispose());
   addCleanup(() => wakeOnLan.dispose());
+  addCleanup(closeRedirectedConnections(services));
   addCleanup(followConnections(services, reachability));
   addCleanup(platform.network.subscribe(() => reachability.handleNetworkChange()));
   addCleanup(platform.lifecycle.subscribe(() => reachability.refreshResults()));

@@ -1,8 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 import type { Server } from '../../types/server';
 import type { HostKey } from '../../types/ssh';
-import { AppError } from '../../utils/errors/AppError';
+import { AppError, hasErrorCode } from '../../utils/errors/AppError';
 import { ListenerSet } from '../../utils/ListenerSet';
+import { listDependentServers } from '../servers/jumpHosts';
 import type { ConnectionsState, ConnectionState } from './connectionState';
 import { ConnectionStateMachine, type Lease } from './ConnectionStateMachine';
 import { listJumpServers } from './hostIdentity';
@@ -60,13 +61,17 @@ export class ConnectionManager {
 
   /** For the user's "Reconnect" or "Try again": it neither waits for a retry nor skips a credential. */
   reconnectServer(serverId: string): Promise<ServerConnection> {
+    this.forgetJumpRejections(this.services.servers.findRecord(serverId));
     this.prepareManualAttempt(serverId);
     return this.connectServer(serverId);
   }
 
   /** The connection closes with its last lease, unless the user has opened it. */
   acquireConnection(serverId: string, options: LeaseOptions): Promise<ConnectionLease> {
-    return this.acquireLease(serverId, options);
+    if (options.canPrompt) {
+      this.prepareManualAttempt(serverId);
+    }
+    return this.getMachine(serverId).acquireLease(options.canPrompt, options.signal);
   }
 
   /** A connection that has leases stays open for them. */
@@ -77,6 +82,7 @@ export class ConnectionManager {
 
   /** Logs in to `server`, which need not be saved, on a connection of its own. */
   async testConnection(server: Server, signal?: AbortSignal): Promise<ConnectionTestResult> {
+    this.forgetJumpRejections(server);
     const options = { canPrompt: () => true, signal, onConnectionLost: () => {} };
     const login = await this.openLogin(server, options);
     try {
@@ -93,10 +99,10 @@ export class ConnectionManager {
   }
 
   /** Closes the connection, leases included, because it leads to the server's former address. */
-  closeServer(serverId: string): void {
+  closeRedirectedServer(serverId: string): void {
     this.disconnectListeners.emit(serverId);
-    const error = new AppError('connectionLost', `the address of server ${serverId} changed`);
-    this.machinesByServerId.get(serverId)?.close(error);
+    const error = new AppError('serverRedirected', `the address of server ${serverId} changed`);
+    this.machinesByServerId.get(serverId)?.closeAsFailed(error);
   }
 
   /** Closes the connection of a deleted server, leases included. */
@@ -118,11 +124,31 @@ export class ConnectionManager {
     this.getMachine(serverId).skipRetries();
   }
 
-  private acquireLease(serverId: string, options: LeaseOptions): Promise<Lease<PooledConnection>> {
-    if (options.canPrompt) {
-      this.prepareManualAttempt(serverId);
+  private forgetJumpRejections(server: Server | undefined): void {
+    const { servers } = this.services;
+    for (const rejectedId of this.rejectionsByServerId.keys()) {
+      const dependentIds = listDependentServers(rejectedId, servers.listRecords()).map(
+        ({ id }) => id,
+      );
+      if ([rejectedId, ...dependentIds].some(id => id === server?.jumpServerId)) {
+        this.rejectionsByServerId.delete(rejectedId);
+      }
     }
-    return this.getMachine(serverId).acquireLease(options.canPrompt, options.signal);
+  }
+
+  /**
+   * Keeps a rejected password or key blocked, because a batch run would send it once for each server
+   * behind the jump host. The user can correct a mistyped code at the next prompt.
+   */
+  private acquireJumpLease(
+    jumpServerId: string,
+    { canPrompt, signal }: LeaseOptions,
+  ): Promise<Lease<PooledConnection>> {
+    const rejection = this.rejectionsByServerId.get(jumpServerId);
+    if (canPrompt && (!rejection || hasErrorCode(rejection.error, 'loginAnswerRejected'))) {
+      this.prepareManualAttempt(jumpServerId);
+    }
+    return this.getMachine(jumpServerId).acquireLease(canPrompt, signal);
   }
 
   private getMachine(serverId: string): ConnectionStateMachine {
@@ -157,6 +183,7 @@ export class ConnectionManager {
     if (rejection && hasSameLogin(rejection.server, server)) {
       throw rejection.error;
     }
+    this.rejectionsByServerId.delete(serverId);
     try {
       return await this.openLogin(server, options);
     } catch (error) {
@@ -184,7 +211,7 @@ export class ConnectionManager {
     options: LoginOptions,
   ): Promise<Login> {
     const leaseOptions = { canPrompt: options.canPrompt(), signal: options.signal };
-    const lease = await this.acquireLease(jumpServer.id, leaseOptions).catch(error => {
+    const lease = await this.acquireJumpLease(jumpServer.id, leaseOptions).catch(error => {
       const isFirstReport = error instanceof AppError && !(error instanceof JumpHostError);
       throw isFirstReport ? new JumpHostError(error, jumpServer.name) : error;
     });

@@ -15,6 +15,7 @@ interface StateMachineOptions {
 
 /** One caller's claim on the connection, from its request until its release or a loss. */
 interface Claim {
+  canPrompt: boolean;
   resolve(connection: PooledConnection): void;
   reject(error: unknown): void;
 }
@@ -43,6 +44,7 @@ export class ConnectionStateMachine {
       return;
     }
     this.isOpenedByUser = isOpenedByUser;
+    this.updatePromptPermission();
     this.closeIfUnused();
     if (this.state) {
       this.setState(this.state);
@@ -53,10 +55,11 @@ export class ConnectionStateMachine {
   async acquireLease(canPrompt: boolean, signal?: AbortSignal): Promise<Lease<PooledConnection>> {
     let claim!: Claim;
     const request = new Promise<PooledConnection>((resolve, reject) => {
-      claim = { resolve, reject };
+      claim = { canPrompt, resolve, reject };
     });
     const release = (): void => {
       this.claims.delete(claim);
+      this.updatePromptPermission();
       this.closeIfUnused();
     };
     const cancelRequest = (): void => {
@@ -105,9 +108,23 @@ export class ConnectionStateMachine {
   /** Closes the connection, whoever holds it, and rejects waiting callers with `error`. */
   close(error: unknown): void {
     this.isOpenedByUser = false;
+    this.closeAsFailed(error);
+  }
+
+  /** Like `close`, but a server that the user has opened keeps `error` as its state. */
+  closeAsFailed(error: unknown): void {
     this.cancelAttempt();
     this.rejectClaims(error);
-    this.closeConnection(() => this.setState(null));
+    this.closeConnection(() =>
+      this.setState(this.isOpenedByUser ? { ...EMPTY_DETAILS, status: 'failed', error } : null),
+    );
+  }
+
+  /** An attempt that the user has cancelled can continue for a schedule, which must not prompt. */
+  private updatePromptPermission(): void {
+    if (this.attempt && !this.isOpenedByUser) {
+      this.attempt.canPrompt &&= [...this.claims].some(claim => claim.canPrompt);
+    }
   }
 
   private closeIfUnused(): void {

@@ -31,11 +31,12 @@ export interface Login {
 type AskUser = (request: PromptRequest) => Promise<string[]>;
 
 async function verifyHostKey(
-  { servers, trustedHostKeys }: LoginServices,
+  services: LoginServices,
   server: Server,
   hostKey: HostKey,
   askUser: AskUser,
 ): Promise<void> {
+  const { servers, trustedHostKeys } = services;
   const identity = getHostIdentity(server, servers);
   const knownHost = trustedHostKeys.findKnownHost(identity);
   if (knownHost?.fingerprint === hostKey.fingerprint) {
@@ -49,6 +50,10 @@ async function verifyHostKey(
     }
     const message = `expected ${knownHost.fingerprint}, received ${hostKey.fingerprint}`;
     throw new AppError('hostKeyChanged', message);
+  }
+  // A sync or another login can store a key during the prompt. The user has not agreed to replace it.
+  if (trustedHostKeys.findKnownHost(identity)?.fingerprint !== knownHost?.fingerprint) {
+    return verifyHostKey(services, server, hostKey, askUser);
   }
   await trustedHostKeys.trustHostKey(identity, hostKey);
 }

@@ -1,25 +1,14 @@
 import Unplug from 'lucide-react-native/icons/unplug';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { useServices } from '../../../hooks/useServices';
-import { listDependentServers } from '../../../services/servers/jumpHosts';
-import { serializeDestination } from '../../../services/servers/serverForm';
+import { listRedirectedServers } from '../../../services/servers/redirectedServers';
 import type { Server } from '../../../types/server';
 import { formatServerNames } from '../formatServerNames';
 
-/**
- * Returns a function that saves a server, and resolves false if the user declined. A new address or
- * account closes the connections that use the old one, so that no command goes to the wrong machine.
- */
+/** Returns a function that saves a server. It resolves false if the user keeps a connection open instead. */
 export function useSaveServer(): (server: Server) => Promise<boolean> {
   const { servers, connections } = useServices();
   const dialogs = useDialogs();
-
-  function listRedirectedServers(server: Server): Server[] {
-    const savedServer = servers.findRecord(server.id);
-    return savedServer && serializeDestination(savedServer) !== serializeDestination(server)
-      ? [savedServer, ...listDependentServers(server.id, servers.listRecords())]
-      : [];
-  }
 
   async function confirmDisconnect(redirectedServers: Server[]): Promise<boolean> {
     const { statesByServerId } = connections.store.getState();
@@ -40,12 +29,13 @@ export function useSaveServer(): (server: Server) => Promise<boolean> {
   }
 
   return async server => {
-    const redirectedServers = listRedirectedServers(server);
+    const redirectedServers = listRedirectedServers(server, servers.listRecords());
     if (!(await confirmDisconnect(redirectedServers))) {
       return false;
     }
     await servers.saveRecord(server);
-    redirectedServers.forEach(({ id }) => connections.closeServer(id));
+    // Saving has closed these connections as failed. The user expects that, so the error is cleared.
+    redirectedServers.forEach(({ id }) => connections.disconnectServer(id));
     return true;
   };
 }

@@ -68,6 +68,11 @@ export const CONNECTION_ERROR_MESSAGES = {
     message: 'This server’s key was deleted or hasn’t synced yet. Edit the server to choose one.',
   },
   serverMissing: { title: 'Server deleted', message: 'This server is no longer in your list.' },
+  serverRedirected: {
+    title: 'Server details changed',
+    message:
+      'Its address, username or jump host changed, so the old connection was closed. Try again to use the new details.',
+  },
   jumpHostMissing: {
     title: 'Jump host missing',
     message: 'The jump host was deleted or hasn’t synced yet. Edit the server to choose one.',
