@@ -41,6 +41,14 @@ describe('credentials', () => {
     expect(getPassword).toHaveBeenCalledTimes(1);
   });
 
+  test('reports a wrong password if the server disconnects at MaxAuthTries', async () => {
+    const server = await stopAfterTest(startSshd({ extraConfig: ['MaxAuthTries 1'] }));
+
+    await expect(openConnection(server, buildPasswordOptions('wrong'))).rejects.toMatchObject({
+      code: 'loginPasswordRejected',
+    });
+  });
+
   test('reports a key that is not authorized', async () => {
     const { privateKey } = generateKeyFile(path.join(sshd.directory, 'other_key'));
 

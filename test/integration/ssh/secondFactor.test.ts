@@ -2,11 +2,12 @@ import { createNodeSshTransport } from '../../../dev/ssh/createNodeSshTransport'
 import type { Server } from '../../../src/types/server';
 import { addSshdServer } from '../../support/addSshdServer';
 import { createTestServices } from '../../support/createTestServices';
-import { startSecondFactorSshd } from '../../support/secondFactorSshd';
+import { startSecondFactorSshd, type FirstFactor } from '../../support/secondFactorSshd';
 import { stopAfterTest, waitForPrompt } from './support';
 
-async function startLogin(authType: Server['authType'], overrides: Partial<Server> = {}) {
-  const sshd = await stopAfterTest(startSecondFactorSshd(authType));
+async function startLogin(firstFactor: FirstFactor, overrides: Partial<Server> = {}) {
+  const sshd = await stopAfterTest(startSecondFactorSshd(firstFactor));
+  const authType = firstFactor === 'key' ? 'key' : 'password';
   const services = await createTestServices({ sshTransport: createNodeSshTransport() });
   const server = await addSshdServer(services, sshd, { authType, ...overrides });
   return { sshd, services, login: services.connections.connectServer(server.id) };
@@ -31,6 +32,14 @@ test('asks for the password and then the code if no password is saved', async ()
   const { sshd, services, login } = await startLogin('password', { secretEnc: null });
 
   (await waitForPrompt(services)).submit([sshd.password]);
+  (await waitForPrompt(services)).submit([sshd.generateCode()]);
+
+  await expect(login).resolves.toBeDefined();
+});
+
+test('answers an empty round between the password and the code without asking', async () => {
+  const { sshd, services, login } = await startLogin('passwordConversation');
+
   (await waitForPrompt(services)).submit([sshd.generateCode()]);
 
   await expect(login).resolves.toBeDefined();

@@ -44,6 +44,10 @@ export class AuthenticationSequence {
       throw new AppError(this.rejectionCode, 'the server rejected the credential');
     }
     this.rejectionCode = null;
+    if (wasLastMethodAccepted) {
+      // AuthenticationMethods can list it twice, for a password and then a code.
+      this.triedMethodNames.delete('keyboard-interactive');
+    }
     for (const name of METHOD_ORDER) {
       if (offeredNames.includes(name) && !this.triedMethodNames.has(name)) {
         this.triedMethodNames.add(name);
@@ -56,6 +60,13 @@ export class AuthenticationSequence {
     throw new AppError('loginMethodUnavailable', `no credential for [${offeredNames}]`, {
       detail: describeOfferedMethods(offeredNames),
     });
+  }
+
+  /** At MaxAuthTries, OpenSSH disconnects instead of rejecting the credential. */
+  findRejectionCode(disconnection: Error): ErrorCode | null {
+    return /too many authentication failures/i.test(disconnection.message)
+      ? this.rejectionCode
+      : null;
   }
 
   private async prepareMethod(type: MethodName): Promise<AnyAuthMethod | null> {

@@ -32,6 +32,7 @@ interface LoginListener {
 export class Ssh2Login {
   private readonly socketAbortController = new AbortController();
   private socket: TcpSocket | null = null;
+  private authentication: AuthenticationSequence | null = null;
   private hasReceivedHostKey = false;
   private trustedFingerprint: string | null = null;
   private timer?: ReturnType<typeof setTimeout>;
@@ -121,6 +122,7 @@ export class Ssh2Login {
       },
       this.failLogin,
     );
+    this.authentication = sequence;
     return (offeredNames, wasLastMethodAccepted, startMethod) => {
       sequence
         .selectNextMethod(offeredNames, wasLastMethodAccepted)
@@ -148,9 +150,10 @@ export class Ssh2Login {
   }
 
   private handleClientError(error: Error): void {
+    const code = this.authentication?.findRejectionCode(error) ?? 'loginInterrupted';
     this.failLogin(
       this.hasReceivedHostKey
-        ? new AppError('loginInterrupted', error.message, { cause: error })
+        ? new AppError(code, error.message, { cause: error })
         : convertHandshakeError(error),
     );
   }
