@@ -25,13 +25,16 @@ test('numbers default labels', async () => {
   expect(sshKeys.listRecords().map(key => key.label)).toEqual(['Rackside key', 'Rackside key 2']);
 });
 
-test('labels an imported key with its comment', async () => {
+test.each([
+  ['id_work', 'id_work'],
+  [undefined, 'ada@laptop'],
+])('labels a key with a comment and fileName %s as %s', async (fileName, expectedLabel) => {
   const { keys, platform } = await createTestServices();
   const { privateKey } = await platform.sshKeyCodec.generateKey('ada@laptop');
 
-  const { label } = await keys.importKey({ text: privateKey, fileName: 'id_ed25519' });
+  const { label } = await keys.importKey({ text: privateKey, fileName });
 
-  expect(label).toBe('ada@laptop');
+  expect(label).toBe(expectedLabel);
 });
 
 test.each([

@@ -11,7 +11,7 @@ const GENERATED_KEY_LABEL = 'Rackside key';
 export interface KeyImportRequest {
   text: string;
   passphrase?: string;
-  /** If blank, the key's comment, `fileName` or the key's type names it. */
+  /** If blank, `fileName`, the key's comment or the key's type names it. */
   label?: string;
   fileName?: string;
   onProgress?(fraction: number): void;
@@ -71,7 +71,8 @@ export class KeyLibrary {
       });
     }
     const { comment } = splitPublicKeyLine(keyPair.publicKey);
-    const suggestion = comment || fileName || `${describeKeyType(keyPair)} key`;
+    // Keys from one computer share a comment, and an ssh_config refers to a key by its file name.
+    const suggestion = fileName || comment || `${describeKeyType(keyPair)} key`;
     return this.saveKeyPair(keyPair, label.trim() || createUniqueLabel(suggestion, savedKeys));
   }
 

@@ -14,6 +14,7 @@ import {
 } from '../../../test/support/keyFiles';
 import type { KeyFile } from '../../../test/support/keyFiles';
 import { createTemporaryDirectory } from '../../../test/support/temporaryDirectory';
+import { encodePemBlock } from './codec/keyText';
 import type { NativeArgon2 } from './codec/types';
 import { createSshKeyCodec } from './sshKeyCodec';
 
@@ -50,6 +51,24 @@ describeIfAvailable(['ssh-keygen'], 'generateKey', () => {
 
     expect(publicKey).toMatch(/^ssh-ed25519 \S+ first second$/);
   });
+});
+
+test.each([
+  { tagging: 'implicit', header: '3051020101', publicKeyHeader: '812100' },
+  { tagging: 'explicit', header: '3053020101', publicKeyHeader: 'a123032100' },
+])('imports PKCS#8 version 2 with $tagging tagging', async ({ header, publicKeyHeader }) => {
+  const { privateKey, publicKey } = nodeCrypto.generateKeyPairSync('ed25519');
+  const der = Buffer.concat([
+    Buffer.from(header, 'hex'),
+    privateKey.export({ type: 'pkcs8', format: 'der' }).subarray(header.length / 2),
+    Buffer.from(publicKeyHeader, 'hex'),
+    Buffer.from(publicKey.export({ format: 'jwk' }).x!, 'base64url'),
+  ]);
+  const version1Text = privateKey.export({ type: 'pkcs8', format: 'pem' }).toString();
+
+  const keyPair = await codec.importKey(encodePemBlock('PRIVATE KEY', Uint8Array.from(der)));
+
+  expect(keyPair).toEqual(await codec.importKey(version1Text));
 });
 
 describeIfAvailable(['ssh-keygen', 'openssl', 'puttygen'], 'importKey', () => {

@@ -1,4 +1,5 @@
 import { fromBase64any } from '@exodus/bytes/base64.js';
+import { fromHex, toHex } from '@exodus/bytes/hex.js';
 import { concatenateBytes } from '../../../utils/bytes';
 import { AppError } from '../../../utils/errors/AppError';
 import { assertDerComplete, assertPkcs8EncryptionSupported } from './derInspection';
@@ -14,6 +15,9 @@ import { decodeUnsignedInteger } from './wireFormat';
 const SUPPORTED_DEK_INFO_PATTERN = /^(AES-(128|192|256)|DES-EDE3)-CBC,/i;
 const MIN_CIPHER_BLOCK_BYTES = 8;
 const UNCOMPRESSED_POINT_PREFIX = Uint8Array.of(4);
+/** DER as hex (RFC 8410, section 7): a SEQUENCE, the version, then the algorithm and the seed. */
+const ED25519_PKCS8_VERSION_2_PATTERN = /^30(?:81)?..020101(300506032b657004220420.{64})/;
+const ED25519_PKCS8_VERSION_1_HEADER = '302e020100';
 
 /** Decodes a PKCS#1, SEC1 or PKCS#8 key. OpenSSL does the parsing and the decryption. */
 export function decodePemKey(context: ImportContext, block: PemBlock): DecodedKey {
@@ -40,10 +44,16 @@ function assertBlockSupported({ label, dekInfo, bytes }: PemBlock): void {
   }
 }
 
+/** OpenSSL 3.0 rejects version 2, which appends the public key. Returns any other `der` unchanged. */
+function convertPkcs8ToVersion1(der: Uint8Array): Uint8Array {
+  const privateFields = ED25519_PKCS8_VERSION_2_PATTERN.exec(toHex(der))?.[1];
+  return privateFields ? fromHex(ED25519_PKCS8_VERSION_1_HEADER + privateFields) : der;
+}
+
 function parseBlock(context: ImportContext, { label, dekInfo, bytes }: PemBlock): PrivateKeyObject {
   const isEncrypted = dekInfo !== undefined || label === 'ENCRYPTED PRIVATE KEY';
   const passphrase = isEncrypted ? requirePassphrase(context) : undefined;
-  const key = encodePemBlock(label, bytes, dekInfo);
+  const key = encodePemBlock(label, isEncrypted ? bytes : convertPkcs8ToVersion1(bytes), dekInfo);
   try {
     return context.crypto.createPrivateKey({ key, format: 'pem', passphrase });
   } catch (cause) {
