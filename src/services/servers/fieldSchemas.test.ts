@@ -50,6 +50,7 @@ test.each([
   '0000.5e00.531a',
   '00.00.5e.00.53.1a',
   ' 00005e00531A ',
+  '0:0:5e:0:53:1a',
 ])('normalises the MAC address %j', text => {
   expect(macAddressSchema.parse(text)).toBe('00:00:5E:00:53:1A');
 });

@@ -41,6 +41,14 @@ function isHostname(text: string): boolean {
   return isDnsName(text) || IPv4.isValidFourPartDecimal(text) || IPv6.isValid(text);
 }
 
+/** `arp` on macOS omits leading zeros, as in 0:0:5e:0:53:1a. */
+function padMacOctets(text: string): string {
+  return text
+    .split(':')
+    .map(octet => (octet.length === 1 ? `0${octet}` : octet))
+    .join(':');
+}
+
 function formatMacAddress(text: string): string | null {
   return (
     text
@@ -89,6 +97,7 @@ export const usernameSchema = cleanTextSchema
   .max(MAX_USERNAME_LENGTH, `Username must be at most ${MAX_USERNAME_LENGTH} characters.`);
 
 export const macAddressSchema = cleanTextSchema
+  .overwrite(padMacOctets)
   .refine(
     text => text === '' || MAC_ADDRESS_PATTERNS.some(pattern => pattern.test(text)),
     'MAC address must be six hex pairs, such as 00:00:5E:00:53:1A.',

@@ -12,6 +12,10 @@ test.each([
   'ssh -o Port=2222 -o "User deploy" web.example.com',
   'ssh -p 2222 \\ deploy@web.example.com',
   '$ ssh -p 2222 deploy@web.example.com mkdir -p logs',
+  'sudo ssh -p 2222 deploy@web.example.com',
+  'deploy@web.example.com -p 2222',
+  '`ssh -p 2222 deploy@web.example.com`',
+  'ssh –p 2222 –i “my key.pem” deploy@web.example.com',
 ])('parses %j', text => {
   expect(parseSshDestination(text)).toEqual({
     username: 'deploy',

@@ -11,6 +11,8 @@ export interface SshDestination {
 
 type CommandOptions = Partial<SshDestination>;
 
+/** Captures the arguments. The command may follow a shell prompt or `sudo`. */
+const SSH_COMMAND_PATTERN = /^(?:[$%#>]\s*)?(?:sudo\s+)?ssh\s([^]*)$/i;
 /** Flags without a value, then one of the flags of ssh(1) that take a value, then that value if attached. */
 const VALUE_FLAG_PATTERN = /^-[^-]*?([BbcDEeFIiJLlmOoPpQRSWw])(.*)$/;
 const OPTION_NAMES = new Map<string, keyof CommandOptions>([
@@ -89,10 +91,20 @@ function parseCommandArguments(commandArguments: string[]): CommandOptions {
   return options;
 }
 
+/** Undoes what a chat or a web page does to a command: backticks, typographic quotes and dashes. */
+function restorePlainText(text: string): string {
+  return removeInvisibleCharacters(text)
+    .replace(/`/g, '')
+    .replace(/[“”]/g, '"')
+    .replace(/[\u2010-\u2015\u2212]/g, '-')
+    .trim();
+}
+
 /** Parses an address, an `ssh://` link or an `ssh` command. Returns null if it has no valid host. */
 export function parseSshDestination(text: string): SshDestination | null {
-  const line = removeInvisibleCharacters(text).trim();
-  const commandText = /^(?:[$%#>]\s*)?ssh\s([^]*)$/i.exec(line)?.[1];
+  const line = restorePlainText(text);
+  const hasOption = /\s-[a-z]/i.test(line);
+  const commandText = SSH_COMMAND_PATTERN.exec(line)?.[1] ?? (hasOption ? line : undefined);
   // A single-line field turns each line continuation into a backslash between spaces.
   const commandArguments = splitArguments(commandText?.replace(/\s\\\s/g, ' ') ?? '') ?? [];
   const destination =
