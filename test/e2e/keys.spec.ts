@@ -100,5 +100,6 @@ test('deleting a key in use names its servers first', async ({ app, page }) => {
   await expect(page.getByRole('dialog').getByText('db-primary')).toBeVisible();
   await app.tapButton('Delete key', page.getByRole('dialog'));
 
-  await expect(page.getByRole('heading', { name: 'No keys yet' })).toBeVisible();
+  await expect(app.getButton(/^office-lab,/)).toBeVisible();
+  await expect(app.getButton(/^deploy-key,/)).toBeHidden();
 });

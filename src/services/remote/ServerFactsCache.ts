@@ -49,6 +49,11 @@ export class ServerFactsCache {
     return facts;
   }
 
+  saveFacts(serverId: string, facts: ServerFacts | undefined): Promise<void> {
+    const factsByServerId = { ...this.store.getState().factsByServerId, [serverId]: facts };
+    return this.storedFacts.updateValues({ factsByServerId });
+  }
+
   removeFacts(serverId: string): Promise<void> {
     return this.saveFacts(serverId, undefined);
   }
@@ -67,10 +72,5 @@ export class ServerFactsCache {
     const facts = isWindows ? parseWindowsFacts(stdout) : parsePosixFacts(stdout);
     await this.saveFacts(serverId, facts);
     return facts;
-  }
-
-  private saveFacts(serverId: string, facts: ServerFacts | undefined): Promise<void> {
-    const factsByServerId = { ...this.store.getState().factsByServerId, [serverId]: facts };
-    return this.storedFacts.updateValues({ factsByServerId });
   }
 }
