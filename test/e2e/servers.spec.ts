@@ -104,6 +104,21 @@ test.describe('with a real sshd', () => {
     await expect(page.getByText('Connection works')).toBeVisible();
   });
 
+  test('logs in with a key that is pasted without leaving the editor', async ({ app, page }) => {
+    await app.launch({ scenario: 'fresh' });
+    await fillNewServer(app, { Hostname: `${sshd.username}@${sshd.hostname}:${sshd.port}` });
+    await app.tapTab('SSH key');
+
+    await app.tapButton('Add a key');
+    await app.tapTab('Paste');
+    await app.fillField('Private key', sshd.privateKey);
+    await app.tapButton('Import key');
+    await app.tapButton('Test connection');
+    await app.tapButton('Trust and connect');
+
+    await expect(page.getByText('Connection works')).toBeVisible();
+  });
+
   test('imports a config and a key, and logs in through the jump host', async ({ app, page }) => {
     jumpSshd.writeFile('.ssh/authorized_keys', sshd.readFile('.ssh/authorized_keys'));
     const config = `

@@ -36,6 +36,19 @@ test('first login with a password and a code', async ({ app }) => {
   await captureWithText(app, 'Not connected', 'cancelled');
 });
 
+test('sudo password', async ({ app }) => {
+  await app.launch({
+    scenario: 'fresh',
+    records: buildDemoHostRecords('docker-denied.example.com'),
+  });
+  await app.openServer('local', 'Containers');
+  await app.tapButton('Use sudo');
+  await captureWithText(app, 'Enter sudo password', 'sudo');
+  await app.fillField('Password', 'wrong');
+  await app.tapButton('Continue');
+  await captureWithText(app, 'That password didn’t work', 'sudo-rejected');
+});
+
 test('changed host key', async ({ app }) => {
   await app.launch({ scenario: 'fresh', records: buildDemoHostRecords('changed-key.example.com') });
   await app.openServer('local');

@@ -6,8 +6,9 @@ const SWIPE_DISTANCE = 150;
 const SWIPE_STEP_COUNT = 10;
 
 /**
- * Uses the mouse, because Chromium ignores the first tap after a touch swipe, and ends a long touch
- * with a click on the menu's backdrop. Resolves the pressed point.
+ * Uses the mouse, because react-native-web reports a press only for a `click`. Chromium sends none
+ * for a tap that stops a fling, and sends one to the menu's backdrop at the end of a long touch.
+ * React Native on iOS reads the touches themselves. Resolves the pressed point.
  */
 async function pressServerCard(app: PreviewApp, name: string) {
   const card = app.getServerCard(name);
