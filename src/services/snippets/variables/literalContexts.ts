@@ -23,9 +23,11 @@ interface Grammar {
 
 const MASKED_PLACEHOLDER = new RegExp(`${MASK_CHARACTER}+`);
 
-/** Precedes a string that a shell or `eval` will parse. */
+/** Code that hands a string to a shell or to `eval`. Perl's `eval { … }` only catches errors. */
 const EVALUATING_CALL =
-  /\b(?:system|popen|exec|execSync|eval|run|call|check_call|check_output|getoutput|iex|Invoke-Expression)[ (]\s*$/i;
+  /\b(?:system|popen|exec|execSync|eval|getoutput|getstatusoutput|iex|[Ii]nvoke-[Ee]xpression)\b(?!\s*(?:[{=]|\(\)))|\bshell\s*[=:]\s*[Tt]rue|\b(?:sh +-c|cmd +\/[cC])\b/;
+/** `["sh", "-c", …]` or `spawn("bash", ["-c", …])` */
+const SHELL_ARGUMENT_LIST = /sh["'],\s*\[?["']-\w*c["']/;
 
 function escapePunctuation(value: string): string {
   return value.replace(
@@ -117,8 +119,11 @@ export function analyzeLiterals(script: string, syntax: keyof typeof GRAMMARS): 
   const contexts = new Array<QuotingContext>(script.length).fill(codeContext);
   let firstAmbiguousIndex = Infinity;
   let codeStart = 0;
+  // A value can reach such a call through any variable, so it restricts the whole script.
+  let evaluatesStrings = SHELL_ARGUMENT_LIST.test(script);
 
   function checkCode(code: string): void {
+    evaluatesStrings ||= EVALUATING_CALL.test(code);
     const index = ambiguousCode ? code.search(ambiguousCode) : -1;
     if (index >= 0) {
       firstAmbiguousIndex = Math.min(firstAmbiguousIndex, codeStart + index);
@@ -128,8 +133,7 @@ export function analyzeLiterals(script: string, syntax: keyof typeof GRAMMARS): 
   for (const match of script.matchAll(tokenPattern)) {
     const [token, ...groups] = match;
     const [, context] = rules[groups.findIndex(group => group !== undefined)];
-    const precedingCode = script.slice(codeStart, match.index);
-    checkCode(precedingCode);
+    checkCode(script.slice(codeStart, match.index));
     if (
       unclosedInterpolation &&
       token.split(MASKED_PLACEHOLDER).some(part => unclosedInterpolation.test(part))
@@ -137,17 +141,12 @@ export function analyzeLiterals(script: string, syntax: keyof typeof GRAMMARS): 
       firstAmbiguousIndex = Math.min(firstAmbiguousIndex, match.index);
     }
     codeStart = match.index + token.length;
-    const isEvaluated = EVALUATING_CALL.test(precedingCode);
-    contexts.fill(
-      isEvaluated ? { ...context, restriction: 'plainWord' } : context,
-      match.index,
-      codeStart,
-    );
+    contexts.fill(context, match.index, codeStart);
   }
   checkCode(script.slice(codeStart));
 
   return index =>
-    index > firstAmbiguousIndex || isEscaped(script, index, escapeCharacter)
+    evaluatesStrings || index > firstAmbiguousIndex || isEscaped(script, index, escapeCharacter)
       ? { ...contexts[index], restriction: 'plainWord' }
       : contexts[index];
 }

@@ -1,5 +1,9 @@
 /** `{{name}}` or `{{name=default}}`. `{{.Names}}` and `{{ name }}` belong to other tools. */
-const PLACEHOLDER = /\{\{([A-Za-z_]\w{0,63})(?:=([^{}\n]*))?\}\}/g;
+const PLACEHOLDER = /\{\{([A-Za-z_]\w{0,63})(?:=(?!=)([^{}\n]*))?\}\}/g;
+/** `{{\name}}` stands for the literal text `{{name}}`. */
+const ESCAPED_PLACEHOLDER_START = /\{\{\\(?=[A-Za-z_]\w{0,63}(?:=|\}\}))/g;
+/** `{% for key, value in … %}` or `{% set name = … %}` */
+const JINJA_BINDING = /\{%[-+]? *(?:for|set) +(\w+(?: *, *\w+)*)/g;
 
 /** The actions of a Go template, as in `docker inspect --format`, that look like a placeholder. */
 const GO_TEMPLATE_WORDS = ['end', 'else', 'break', 'continue', 'println', 'nil', 'true', 'false'];
@@ -22,10 +26,16 @@ export function findPlaceholders(body: string): Placeholder[] {
     start: match.index,
     end: match.index + match[0].length,
   }));
+  const jinjaNames = Array.from(body.matchAll(JINJA_BINDING), match => match[1].split(/[ ,]+/));
+  const reservedNames = new Set([...GO_TEMPLATE_WORDS, ...jinjaNames.flat()]);
   // `${{name}}` is an expression of GitHub Actions.
   return placeholders.filter(
-    ({ name, start }) => !GO_TEMPLATE_WORDS.includes(name) && body[start - 1] !== '$',
+    ({ name, start }) => !reservedNames.has(name) && body[start - 1] !== '$',
   );
+}
+
+export function unescapePlaceholders(text: string): string {
+  return text.replace(ESCAPED_PLACEHOLDER_START, '{{');
 }
 
 /** Returns each variable once, in order of first use, with the first default that it is given. */

@@ -8,6 +8,8 @@ export type ValueRestriction = 'plainWord' | 'integer';
 export interface QuotingContext {
   quoteValue(value: string): string;
   restriction?: ValueRestriction;
+  /** Whether the value starts an argument that a leading dash would turn into an option. */
+  isOperand?: boolean;
   /** Returns true if `line`, with its values filled in, would end the enclosing heredoc. */
   isTerminatorLine?(line: string): boolean;
 }

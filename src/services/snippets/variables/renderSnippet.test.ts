@@ -17,8 +17,30 @@ test.each([
   "docker inspect -f '{{range .Mounts}}{{json .}}{{println}}{{else}}none{{end}}' web",
   "ansible all -m debug -a 'msg={{ inventory_hostname }}'",
   "echo '${{matrix}}'",
+  "echo '{% for key, item in hosts %}{{key}} {{item}} {{port==22}}{% endfor %}'",
 ])('finds no variable in %s', body => {
   expect(listVariables(body)).toEqual([]);
+});
+
+test('writes an escaped placeholder literally', () => {
+  expect(renderValue("echo '{{\\item}}' {{value}}", 'a').script).toBe("echo '{{item}}' 'a'");
+});
+
+test.each(['grep {{value}} log', 'sudo rm -f "{{value}}"'])(
+  'refuses a value that would become an option in %s',
+  body => {
+    expect(renderValue(body, '-r').errorMessage).toMatch(/as an option/);
+  },
+);
+
+test.each([
+  'grep -- {{value}} log',
+  'grep -e {{value}} log',
+  'ls {{value=-l}}',
+  'ls ./{{value}}',
+  'printf %s {{value}}',
+])('accepts a leading dash in %s', body => {
+  expect(renderValue(body, '-r').script).toContain("'-r'");
 });
 
 test('uses one default for every occurrence of a variable', () => {
@@ -73,12 +95,30 @@ test.each<[SnippetLanguage, string]>([
   ['bash', 'psql -c "select \'{{value}}\'"'],
   ['bash', 'sudo bash <<END\necho {{value}}\nEND'],
   ['bash', 'echo "echo {{value}}" | sudo sh'],
+  ['bash', '{ echo "echo {{value}}"; } | tee log | sh'],
+  ['bash', '. /dev/stdin <<END\necho {{value}}\nEND'],
+  ['bash', '$SUDO sh -c "echo {{value}}"'],
+  ['bash', '"$SHELL" -c "echo {{value}}"'],
+  ['bash', 'sh -c {{value}}'],
+  ['bash', 'name={{value}}; sudo sh -c "echo $name"'],
+  ['bash', 'export name="{{value}}"; text="echo ${name}"; eval "$text"'],
+  ['bash', 'text="echo {{value}}"; bash -c "$text"'],
+  ['bash', 'name={{value}}; psql <<END\nselect $name\nEND'],
+  ['bash', 'for name in {{value}}; do ssh backup ls "$name"; done'],
+  ['bash', 'run() { eval "$@"; }; run echo {{value}}'],
+  ['bash', 'days={{value}}; echo $((days * 24))'],
+  ['bash', 'days={{value}}; [[ $days -gt 1 ]]'],
+  ['bash', 'days={{value}}; let hours=days*24'],
+  ['bash', 'declare -i days={{value}}'],
   ['bash', 'echo `echo {{value}}`'],
   ['bash', 'echo "${NAME:-{{value}}}"'],
   ['bash', 'echo \\{{value}}'],
   ['bash', 'echo "unclosed {{value}}'],
   ['bash', '#!/usr/bin/env fish\necho {{value}}'],
   ['python', 'os.system("echo {{value}}")'],
+  ['python', 'name = {{value}}\nos.system("echo " + name)'],
+  ['python', 'name = {{value}}\nsubprocess.run(f"echo {name}", shell=True)'],
+  ['python', 'subprocess.run(["sh", "-c", "echo {{value}}"])'],
   ['python', 'print(r"{{value}}")'],
   ['perl', "s/'//; print {{value}}; # '"],
   ['ruby', 'puts `echo {{value}}`'],
@@ -95,6 +135,12 @@ test.each([
   "awk -v since={{value}} '$1 > since' log",
   "sed -n '1p' /var/log/{{value}}.log",
   'python3 report.py {{value}}',
+  'python3 report.py -c {{value}}',
+  'since={{value}}; $SUDO journalctl --since "$since" | sed "s/$HOSTNAME//"',
+  'since={{value}}; sudo sh -c \'echo "$1"\' sh "$since"',
+  'directory={{value}}; bash "$directory/run.sh"',
+  'count=$(grep -c {{value}} log); echo $((count + 1))',
+  'text={{value}}; text="$text!"; echo $((${#text} + 1))',
   "echo {{value}} | awk '{ print $1 }'",
 ])('accepts spaces in an ordinary argument: %s', body => {
   expect(renderValue(body, '1 hour ago').script).toContain("'1 hour ago'");

@@ -3,7 +3,12 @@ import { removeHiddenCharacters } from '../../ai/hiddenCharacters';
 import { resolveInterpreter, type Interpreter } from '../interpreter';
 import { SNIPPET_LANGUAGES } from '../languages';
 import { analyzeLiterals } from './literalContexts';
-import { findPlaceholders, listVariables, type Placeholder } from './placeholders';
+import {
+  findPlaceholders,
+  listVariables,
+  unescapePlaceholders,
+  type Placeholder,
+} from './placeholders';
 import {
   MASK_CHARACTER,
   UNKNOWN_CONTEXT,
@@ -15,6 +20,9 @@ import { analyzeShellScript } from './shellContexts';
 
 /** Fits an RSA public key or a long token. */
 const MAX_VALUE_LENGTH = 4096;
+
+/** A negative number and a lone dash are not options. */
+const OPTION_START = /^--?[A-Za-z]/;
 
 const RESTRICTIONS: Record<ValueRestriction, { pattern: RegExp; message: string }> = {
   plainWord: {
@@ -52,14 +60,17 @@ function createContextFinder(
 
 function findValueError(
   value: string,
-  isOptional: boolean,
-  { restriction }: QuotingContext,
+  defaultValue: string | null,
+  { restriction, isOperand }: QuotingContext,
 ): string | null {
-  if (value === '' && !isOptional) {
+  if (value === '' && defaultValue !== '') {
     return 'Enter a value.';
   }
   if (value.includes('\n') || value.length > MAX_VALUE_LENGTH) {
     return 'Enter one line of at most 4,096 characters.';
+  }
+  if (isOperand && OPTION_START.test(value) && !defaultValue?.startsWith('-')) {
+    return 'The command would read this as an option. For text, put -- before the variable in the script.';
   }
   const rule = restriction && RESTRICTIONS[restriction];
   return rule && !rule.pattern.test(value) ? rule.message : null;
@@ -92,19 +103,19 @@ export function renderSnippet(
   let copiedLength = 0;
 
   for (const { name, start, end } of placeholders) {
-    const defaultValue = defaultsByName.get(name);
+    const defaultValue = defaultsByName.get(name) ?? null;
     const value = removeHiddenCharacters(values.get(name) ?? defaultValue ?? '').trim();
     const context = start < shebangLength ? UNKNOWN_CONTEXT : findContext(start);
-    const errorMessage = findValueError(value, defaultValue === '', context);
+    const errorMessage = findValueError(value, defaultValue, context);
     if (errorMessage) {
       errorMessagesByName.set(name, errorMessage);
     }
-    script += body.slice(copiedLength, start);
+    script += unescapePlaceholders(body.slice(copiedLength, start));
     insertions.push({ name, index: script.length, context });
     script += context.quoteValue(value);
     copiedLength = end;
   }
-  script += body.slice(copiedLength);
+  script += unescapePlaceholders(body.slice(copiedLength));
 
   for (const { name, index, context } of insertions) {
     if (context.isTerminatorLine?.(getLineAt(script, index))) {

@@ -1,7 +1,7 @@
 import { forEachChild, parse } from 'unbash';
-import type { Command, HereDoc, Pipeline, SyntaxNode } from 'unbash';
+import type { Command, HereDoc, SyntaxNode } from 'unbash';
 import { quoteShellArgument } from '../../remote/shellQuoting';
-import { isValueParsedAgain } from './nestedCode';
+import { ARITHMETIC_TEST_OPERATOR, findEvaluatedIndexes } from './evaluatedValues';
 import {
   isEscaped,
   MASK_CHARACTER,
@@ -15,11 +15,10 @@ interface Range {
   end: number;
 }
 
-/** Programs that copy a value from their arguments or their input into a pipe. */
-const TEXT_PRINTERS = ['echo', 'printf', 'cat'];
-
-/** `[[ … ]]` evaluates the operands of these as arithmetic, which can run a command. */
-const ARITHMETIC_TEST_OPERATOR = /^-(eq|ne|lt|le|gt|ge)$/;
+/** After one of these words, an argument with a leading dash is only text. */
+const OPTION_TERMINATORS = ['--', 'echo', 'printf', 'test', '[', 'sh', 'bash'];
+/** The usual options of these take no value, so the word after `rm -f` is an operand. */
+const FILE_COMMANDS = ['rm', 'cp', 'mv', 'chmod', 'chown', 'ls'];
 
 const UNQUOTED: QuotingContext = { quoteValue: quoteShellArgument };
 const SINGLE_QUOTED: QuotingContext = {
@@ -44,26 +43,26 @@ function createHeredocContext({ delimiter }: HereDoc): QuotingContext {
   };
 }
 
-function listInputRanges({ redirects }: Command): Range[] {
-  return redirects.flatMap((redirect): Range[] => {
-    if (redirect.type === 'HereDoc') {
-      return [redirect.body];
-    }
-    return redirect.type === 'HereString' ? [redirect] : [];
-  });
+function isOperandAfter(precedingWords: string[]): boolean {
+  const canBeOptionValue =
+    /^-[^=]+$/.test(precedingWords[precedingWords.length - 1]) &&
+    !precedingWords.some(word => FILE_COMMANDS.includes(word));
+  return !canBeOptionValue && !precedingWords.some(word => OPTION_TERMINATORS.includes(word));
 }
 
 /** Records the context of each character. A nested node overwrites the range of its parent. */
 class ContextMap {
   readonly contexts: QuotingContext[];
-  readonly isParsedAgain: boolean[];
+  readonly isPrintfFormat: boolean[];
+  /** The indexes at which a value starts an operand, where a leading dash would make it an option. */
+  readonly operandStarts = new Set<number>();
   /** The indexes at which a `$name` ends, which a value must not extend. */
   readonly parameterEnds = new Set<number>();
   hasSyntaxError = false;
 
   constructor(private readonly script: string) {
     this.contexts = new Array<QuotingContext>(script.length).fill(UNQUOTED);
-    this.isParsedAgain = new Array<boolean>(script.length).fill(false);
+    this.isPrintfFormat = new Array<boolean>(script.length).fill(false);
   }
 
   visitNode(node: SyntaxNode): void {
@@ -108,10 +107,8 @@ class ContextMap {
         this.parameterEnds.add(node.end);
         break;
       case 'Command':
-        this.markNestedCode(node);
-        break;
-      case 'Pipeline':
-        this.markPipedCode(node);
+        this.markOperandStarts(node);
+        this.markPrintfFormat(node);
         break;
       case 'Script':
         this.hasSyntaxError ||= Boolean(node.errors?.length);
@@ -136,43 +133,35 @@ class ContextMap {
     forEachChild(node, child => this.restrictOperands(child));
   }
 
-  private hasValue({ pos, end }: Range): boolean {
-    return this.script.slice(pos, end).includes(MASK_CHARACTER);
-  }
-
-  /** `pipedRanges` is the source of the pipeline stage before `command`. */
-  private markNestedCode(command: Command, pipedRanges: Range[] = []): void {
-    const words = command.name ? [command.name, ...command.args] : [];
-    const wordsWithValue = words.filter(word => this.hasValue(word));
-    const inputsWithValue = [...listInputRanges(command), ...pipedRanges].filter(range =>
-      this.hasValue(range),
-    );
-    const ranges = [...wordsWithValue, ...inputsWithValue];
-    const texts = words.map(word => (word.type === 'Word' ? word.value : word.text));
-    if (ranges.length > 0 && isValueParsedAgain(texts, inputsWithValue.length > 0)) {
-      ranges.forEach(({ pos, end }) => this.isParsedAgain.fill(true, pos, end));
+  private markOperandStarts({ name, args }: Command): void {
+    const precedingWords = [name?.text ?? ''];
+    for (const { text, pos } of args) {
+      const valueIndex = /^["']/.test(text) ? pos + 1 : pos;
+      if (this.script[valueIndex] === MASK_CHARACTER && isOperandAfter(precedingWords)) {
+        this.operandStarts.add(valueIndex);
+      }
+      precedingWords.push(text);
     }
   }
 
-  private markPipedCode({ commands }: Pipeline): void {
-    commands.slice(1).forEach((stage, previousIndex) => {
-      const previousStage = commands[previousIndex];
-      if (
-        stage.type === 'Command' &&
-        previousStage.type === 'Command' &&
-        TEXT_PRINTERS.includes(previousStage.name?.value ?? '')
-      ) {
-        this.markNestedCode(stage, [previousStage, ...listInputRanges(previousStage)]);
-      }
-    });
+  private markPrintfFormat({ name, args, pos, end }: Command): void {
+    // This command may be a substitution inside another one's format.
+    this.isPrintfFormat.fill(false, pos, end);
+    const format = name?.value === 'printf' && args.find(({ text }) => text !== '--');
+    if (format) {
+      this.isPrintfFormat.fill(true, format.pos, format.end);
+    }
   }
 }
 
 /** `script` has its placeholders masked. */
 export function analyzeShellScript(script: string): ContextFinder {
   const map = new ContextMap(script);
+  let isEvaluated: boolean[] = [];
   try {
-    map.visitNode(parse(script));
+    const tree = parse(script);
+    map.visitNode(tree);
+    isEvaluated = findEvaluatedIndexes(script, tree);
   } catch (error) {
     // A deeply nested script overflows the stack.
     if (!(error instanceof RangeError)) {
@@ -190,8 +179,11 @@ export function analyzeShellScript(script: string): ContextFinder {
     const separator = map.parameterEnds.has(index) && context !== UNQUOTED ? emptyText : '';
     return {
       ...context,
-      quoteValue: value => separator + context.quoteValue(value),
-      restriction: context.restriction ?? (map.isParsedAgain[index] ? 'plainWord' : undefined),
+      quoteValue: value =>
+        separator +
+        context.quoteValue(map.isPrintfFormat[index] ? value.replace(/[%\\]/g, '$&$&') : value),
+      restriction: context.restriction ?? (isEvaluated[index] ? 'plainWord' : undefined),
+      isOperand: map.operandStarts.has(index),
     };
   };
 }
