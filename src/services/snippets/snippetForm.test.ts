@@ -16,6 +16,24 @@ test('stores a body without its byte order mark and CRLF', () => {
   expect(snippetFormSchema.parse({ ...VALUES, body: '\ufeffa\r\nb' }).body).toBe('a\nb');
 });
 
+test('removes the Markdown fences around a pasted body', () => {
+  expect(snippetFormSchema.parse({ ...VALUES, body: '```bash\r\nuptime\r\n```\r\n' }).body).toBe(
+    'uptime',
+  );
+});
+
+test('removes the indentation that all lines share', () => {
+  expect(snippetFormSchema.parse({ ...VALUES, body: '  cat <<END\n    a\n\n  END' }).body).toBe(
+    'cat <<END\n  a\n\nEND',
+  );
+});
+
+test.each(['$ uptime', 'deploy@web-01:~$ ls\nreboot'])('refuses the transcript %j', body => {
+  expect(snippetFormSchema.safeParse({ ...VALUES, body }).error?.issues).toMatchObject([
+    { path: ['body'], message: expect.stringContaining('Remove the prompts') },
+  ]);
+});
+
 test('splits tags, and drops their case, hashes and repeats', () => {
   expect(snippetFormSchema.parse({ ...VALUES, tags: ' #Disk, health  disk,' }).tags).toEqual([
     'disk',

@@ -3,6 +3,7 @@ import { snippetLanguageSchema, type Snippet } from '../../types/snippet';
 import { encodeUtf8 } from '../../utils/bytes';
 import { convertToEditorText } from '../editor/text/lineEnds';
 import { resolveInterpreter } from './interpreter';
+import { isTerminalTranscript, unwrapPastedScript } from './pastedScript';
 
 export const MAX_TITLE_LENGTH = 60;
 const MAX_BODY_KB = 64;
@@ -39,6 +40,7 @@ export const snippetFormSchema = z
     body: z
       .string()
       .transform(convertToEditorText)
+      .transform(unwrapPastedScript)
       .superRefine((body, context) => {
         const message = body.trim() === '' ? 'Enter a script.' : findBodySizeError(body);
         if (message) {
@@ -57,7 +59,11 @@ export const snippetFormSchema = z
   .transform(content => ({
     ...content,
     language: resolveInterpreter(content.body, content.language).language ?? content.language,
-  }));
+  }))
+  .refine(({ body, language }) => !isTerminalTranscript(body, language), {
+    path: ['body'],
+    message: 'Remove the prompts (such as “$ ”) and any output. Every line would run.',
+  });
 
 export function getFormValues(snippet?: Snippet): z.input<typeof snippetFormSchema> {
   const { title = '', body = '', language = 'bash', tags = [] } = snippet ?? {};
