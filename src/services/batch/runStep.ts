@@ -6,16 +6,24 @@ import type { CommandOptions, ScriptConnection, ScriptResult } from '../remote/t
 import {
   assertRunsOnWindows,
   isShellLanguage,
+  needsScriptFile,
   resolveInterpreter,
   type Interpreter,
 } from '../snippets/interpreter';
+import { buildScriptFileCommand, STAGING_SCRIPT } from '../snippets/scriptFile';
 
 /**
  * Returns a command that reads the script from stdin, which keeps it out of `ps` and needs no free
  * disk. A shell reads as it runs, so it gets the script on another descriptor than its own stdin.
  */
-function buildLauncher({ commandWords, language }: Interpreter): string {
+function buildLauncher(script: string, interpreter: Interpreter): string {
+  const { commandWords, language } = interpreter;
   const program = commandWords.map(quoteShellArgument).join(' ');
+  if (needsScriptFile(script, interpreter)) {
+    return `staged_path=$(${STAGING_SCRIPT}) || exit
+set -- "$staged_path"
+${buildScriptFileCommand(program)} </dev/null 2>&1`;
+  }
   if (language === null || isShellLanguage(language)) {
     return `exec ${program} /dev/fd/3 3<&0 </dev/null 2>&1`;
   }
@@ -41,7 +49,7 @@ export async function runStep(
     assertRunsOnWindows(interpreter);
     return remote.runPowerShell(connection, script, options);
   }
-  return remote.runScript(connection, buildLauncher(interpreter), {
+  return remote.runScript(connection, buildLauncher(script, interpreter), {
     ...options,
     stdin: `${script}\n`,
     sudo: 'onDemand',

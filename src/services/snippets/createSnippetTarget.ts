@@ -6,15 +6,12 @@ import type { RemoteServices } from '../remote/createRemoteServices';
 import { quoteShellArgument } from '../remote/shellQuoting';
 import type { SshServices } from '../ssh/createSshServices';
 import type { ServerConnection } from '../ssh/ServerConnection';
+import { needsScriptFile, resolveInterpreter } from './interpreter';
+import { STAGING_SCRIPT } from './scriptFile';
 import { buildStagedCommand, buildTerminalCommand } from './terminalCommand';
 
 /** A longer command would flood the screen, and fish takes about a second to accept each 2,000 characters. */
 const MAX_TYPED_COMMAND_LENGTH = 1000;
-
-/** `mktemp` makes the file readable only by the account. */
-const STAGING_SCRIPT = `script_path=$(mktemp "\${TMPDIR:-/tmp}/snippet.XXXXXX") || exit
-cat >"$script_path" || { rm -f "$script_path"; exit 1; }
-printf %s "$script_path"`;
 
 type TargetServices = Pick<
   CoreServices & SshServices & RemoteServices,
@@ -34,8 +31,11 @@ export function createSnippetTarget(
 ): CommandTarget {
   const osFamily = servers.findRecord(serverId)?.osFamily ?? 'linux';
   const buildCommand = (script: string): string => buildTerminalCommand(script, language, osFamily);
-  const needsStaging = (command: string): boolean =>
-    osFamily !== 'windows' && command.length > MAX_TYPED_COMMAND_LENGTH;
+  const needsStaging = (script: string): boolean =>
+    osFamily !== 'windows' &&
+    (script.length > MAX_TYPED_COMMAND_LENGTH ||
+      buildCommand(script).length > MAX_TYPED_COMMAND_LENGTH ||
+      needsScriptFile(script, resolveInterpreter(script, language)));
 
   async function runStagedScript(connection: ServerConnection, script: string): Promise<boolean> {
     const {
@@ -60,9 +60,8 @@ export function createSnippetTarget(
   }
 
   async function runCommand(script: string): Promise<boolean> {
-    const command = buildCommand(script);
-    if (!needsStaging(command)) {
-      return terminal.runCommand(command);
+    if (!needsStaging(script)) {
+      return terminal.runCommand(buildCommand(script));
     }
     const lease = await connections.acquireConnection(serverId, { canPrompt: false });
     return runStagedScript(lease.connection, script).finally(() => lease.release());
@@ -71,10 +70,8 @@ export function createSnippetTarget(
   return {
     ...terminal,
     runCommand,
-    canInsertCommand: script => {
-      const command = buildCommand(script);
-      return !needsStaging(command) && terminal.canInsertCommand(command);
-    },
+    canInsertCommand: script =>
+      !needsStaging(script) && terminal.canInsertCommand(buildCommand(script)),
     insertCommand: async script => terminal.insertCommand(buildCommand(script)),
   };
 }

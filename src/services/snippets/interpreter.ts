@@ -6,6 +6,10 @@ const SHEBANG = /^\s*#![ \t]*(\S.*)/;
 /** `env` itself, its options and its assignments. */
 const ENV_WORD = /(^|\/)env$|^-|=/;
 
+/** `exec sudo "$0" "$@"` or `bash "${BASH_SOURCE[0]}"`. A `$0` in single quotes belongs to awk. */
+const SELF_INVOCATION =
+  /\b(?:exec|sudo|doas|flock|nohup|bash|zsh|sh) [^\n|']{0,200}\$\{?(?:0|BASH_SOURCE)\b/;
+
 export interface Interpreter {
   commandWords: string[];
   programName: string;
@@ -33,6 +37,11 @@ export function resolveInterpreter(script: string, language: SnippetLanguage): I
 
 export function isShellLanguage(language: SnippetLanguage | null): boolean {
   return language !== null && SNIPPET_LANGUAGES[language].syntax === 'shell';
+}
+
+/** A script that starts itself again needs a file, because a pipe can be read only once. */
+export function needsScriptFile(script: string, { language }: Interpreter): boolean {
+  return isShellLanguage(language) && SELF_INVOCATION.test(script);
 }
 
 export function assertRunsOnWindows({ language, programName }: Interpreter): void {

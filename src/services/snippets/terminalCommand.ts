@@ -5,10 +5,12 @@ import { AppError } from '../../utils/errors/AppError';
 import {
   assertRunsOnWindows,
   isShellLanguage,
+  needsScriptFile,
   resolveInterpreter,
   type Interpreter,
 } from './interpreter';
 import { SNIPPET_LANGUAGES } from './languages';
+import { buildScriptFileCommand } from './scriptFile';
 
 /** The longest command line of cmd. */
 const MAX_WINDOWS_COMMAND_LENGTH = 8191;
@@ -102,11 +104,16 @@ export function buildTerminalCommand(
   );
 }
 
-/** Like `buildTerminalCommand`, for a script in a temporary file, which the command deletes first. */
+/** Like `buildTerminalCommand`, for a script in a temporary file, which the command deletes. */
 export function buildStagedCommand(
   script: string,
   language: SnippetLanguage,
   path: string,
 ): string {
-  return `${buildLauncher(resolveInterpreter(script, language), 'cat "$1" && rm "$1"')} ${quotePortably(path)}`;
+  const interpreter = resolveInterpreter(script, language);
+  const program = interpreter.commandWords.map(quotePortably).join(' ');
+  const launcher = needsScriptFile(script, interpreter)
+    ? `sh -c ${quotePortably(buildScriptFileCommand(program))} sh`
+    : buildLauncher(interpreter, 'cat "$1" && rm "$1"');
+  return `${launcher} ${quotePortably(path)}`;
 }

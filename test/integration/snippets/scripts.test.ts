@@ -1,3 +1,4 @@
+import fs from 'node:fs';
 import fc from 'fast-check';
 import { createNodeSshTransport } from '../../../dev/ssh/createNodeSshTransport';
 import { buildPlan } from '../../../src/services/batch/batchRuns';
@@ -26,6 +27,7 @@ const SHELL_BODIES = {
   'a heredoc of a group': '{ cat; } <<END_OF_TEXT\n{{value}}\nEND_OF_TEXT',
   'a heredoc in a substitution': 'printf %s "$(cat <<END_OF_TEXT\n{{value}}\nEND_OF_TEXT\n)"',
   'a substitution in a heredoc': 'cat <<END_OF_TEXT\n$(printf %s {{value}})\nEND_OF_TEXT',
+  'a printf format': 'printf "{{value}}"',
   'a case branch': 'case a in a) printf %s {{value}} ;; esac',
   'an argument of a nested shell': `sh -c 'printf %s "$1"' sh {{value}}`,
 };
@@ -97,6 +99,19 @@ test('runs a script that checks whether it was sourced', async () => {
   expect((await runBody('[[ "${BASH_SOURCE[0]}" == "$0" ]] && echo executed')).output).toBe(
     'executed',
   );
+});
+
+test('runs a script that starts itself again', async () => {
+  const body = '#!/bin/sh\n[ -n "$BASH_VERSION" ] || exec bash "$0" "$@"\necho ran; exit 3';
+
+  expect(await runBody(body)).toMatchObject({ output: 'ran', exitCode: 3 });
+});
+
+test('deletes the file of a script that starts itself again', async () => {
+  const { output: path } = await runBody('[ -n "$1" ] || exec "$0" again\necho "$0"');
+
+  expect(path).toMatch(/snippet\.\w+$/);
+  expect(fs.existsSync(path)).toBe(false);
 });
 
 test('runs a body with a byte order mark and CRLF', async () => {

@@ -44,6 +44,14 @@ describe.each(['bash', 'dash', 'zsh', 'fish', 'tcsh'])('%s', loginShell => {
       expect(sshd.readFile('text.txt')).toBe(text);
     });
 
+    test('runs a script that starts itself again', async () => {
+      const terminal = await runInTerminal('[ -n "$1" ] || exec bash "$0" again\necho "ran $1"');
+
+      await terminal.waitForText(/^ran \w+/m);
+
+      expect(terminal.readText()).toContain('ran again');
+    });
+
     test('survives set -e and exit in a snippet', async () => {
       const terminal = await runInTerminal('set -e; echo "done $((1 + 1))"; exit 3');
       await terminal.waitForText(/done 2/);
