@@ -1,12 +1,12 @@
 import { seedSnippets } from '../../../dev/demoData/seedSnippets';
-import { DEMO_PASSWORD } from '../../../dev/demoServer/demoHosts';
+import { DEMO_PASSWORD, DEMO_VERIFICATION_CODE } from '../../../dev/demoServer/demoHosts';
 import { addDemoServer } from '../../../test/support/addDemoServer';
 import { runScripts, startPlan, startScripts } from '../../../test/support/batchRuns';
 import { createTestServices } from '../../../test/support/createTestServices';
 import { waitUntil } from '../../../test/support/waitUntil';
 import { MAX_KEPT_RUN_COUNT } from './BatchHistory';
 import { buildRunReport } from './batchReport';
-import { buildPlan, buildRerunPlan, listResults } from './batchRuns';
+import { buildPlan, buildRerunPlan, ITEM_TIMEOUT_MS, listResults } from './batchRuns';
 import { convertToSteps, createStepDraft } from './stepDraft';
 
 async function createServices(...hostLabels: string[]) {
@@ -106,6 +106,15 @@ describe('a run', () => {
     expect(requestPassword).toHaveBeenCalledTimes(1);
   });
 
+  test('runs nothing on a server whose address changed after the review', async () => {
+    const { services, servers } = await createServices('app');
+    await services.servers.saveRecord({ ...servers[0], hostname: 'other.example.com' });
+
+    expect(await runScripts(services, ['true'], servers)).toMatchObject([
+      { startedAt: null, error: { code: 'serverRedirected' } },
+    ]);
+  });
+
   test('shows output without colours and redrawn progress', async () => {
     const { services, servers } = await createServices('app');
 
@@ -153,6 +162,53 @@ describe('a run', () => {
     ).waitForResults();
 
     expect(results.filter(result => result.status !== 'ok')).toEqual([]);
+  });
+});
+
+describe('a prompt', () => {
+  afterEach(() => jest.useRealTimers());
+
+  test('waits in one queue with the others, and names its server', async () => {
+    const { services, servers } = await createServices('app', 'two-factor', 'sudo-password');
+    const knownHost = services.knownHosts
+      .listRecords()
+      .find(({ hostname }) => hostname === 'app.example.com')!;
+    await services.knownHosts.deleteRecord(knownHost.id);
+
+    await startScripts(services, ['sudo true'], servers);
+    await waitUntil(() => services.prompts.store.getState().prompts.length === 3);
+
+    expect(
+      services.prompts.store
+        .getState()
+        .prompts.map(prompt => [
+          prompt.kind,
+          prompt.kind === 'hostKey' ? prompt.endpoint.hostname : prompt.serverName,
+        ])
+        .sort(),
+    ).toEqual([
+      ['challenge', 'two-factor'],
+      ['hostKey', 'app.example.com'],
+      ['sudoPassword', 'sudo-password'],
+    ]);
+  });
+
+  test.each([
+    ['sudo-password', DEMO_PASSWORD],
+    ['two-factor', DEMO_VERIFICATION_CODE],
+  ])('of the server %s does not use up the timeout', async (hostLabel, answer) => {
+    jest.useFakeTimers({
+      advanceTimers: true,
+      doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
+    });
+    const { services, servers } = await createServices(hostLabel);
+    const run = await startScripts(services, ['sudo true'], servers);
+    await waitUntil(() => services.prompts.store.getState().prompts.length === 1);
+
+    await jest.advanceTimersByTimeAsync(ITEM_TIMEOUT_MS + 1);
+    services.prompts.store.getState().prompts[0].submit([answer]);
+
+    expect(await run.waitForResults()).toMatchObject([{ status: 'ok' }]);
   });
 });
 
@@ -204,6 +260,16 @@ describe('the history', () => {
     expect(
       await Promise.all(results.map(({ id }) => services.batchHistory.loadOutput(id))),
     ).toEqual(['', 'hello']);
+  });
+
+  test('drops a server that was deleted during the run', async () => {
+    const { services, servers } = await createServices('stalled', 'app');
+    const run = await startScripts(services, ['true'], servers);
+
+    await services.servers.deleteRecord(servers[0].id);
+    await waitUntil(() => run.getRun().targets.length === 1);
+
+    expect(run.getRun().targets).toMatchObject([{ name: 'app' }]);
   });
 
   test('reports a failed save, and keeps the results in memory', async () => {

@@ -114,6 +114,9 @@ export class BatchRunner {
       ...currentRun,
       status: signal.aborted ? 'stopped' : 'finished',
     }));
+    run.targets
+      .filter(({ serverId }) => !this.services.servers.findRecord(serverId))
+      .forEach(({ serverId }) => this.history.removeServer(serverId));
     endBackgroundTask();
   }
 
@@ -121,6 +124,7 @@ export class BatchRunner {
   private async runTarget(run: BatchRun, target: BatchTarget, signal: AbortSignal): Promise<void> {
     try {
       if (!signal.aborted) {
+        this.assertSameHost(target);
         this.updateResults(run, [target.results[0]], { status: 'connecting' });
         const lease = await this.services.connections.acquireConnection(target.serverId, {
           canPrompt: true,
@@ -131,6 +135,14 @@ export class BatchRunner {
       this.updateResults(run, target.results, { status: signal.aborted ? 'stopped' : 'skipped' });
     } catch (error) {
       this.updateResults(run, target.results, describeFailure(error, signal));
+    }
+  }
+
+  /** An edit or a sync can change a server while it waits for its turn. */
+  private assertSameHost({ serverId, hostname }: BatchTarget): void {
+    const server = this.services.servers.findRecord(serverId);
+    if (server && server.hostname !== hostname) {
+      throw new AppError('serverRedirected', `the hostname of server ${serverId} changed`);
     }
   }
 
