@@ -20,6 +20,7 @@ interface Props {
   language: string;
   target: CommandTarget;
   isEditing: boolean;
+  isSendDisabled?: boolean;
   /** Shares the row's width between the buttons. */
   isStretched: boolean;
   /** Without their icons, Edit and Insert leave room for a risk badge beside them. */
@@ -34,6 +35,7 @@ export function CommandActions({
   language,
   target,
   isEditing,
+  isSendDisabled,
   isStretched,
   hasSecondaryIcons,
   onToggleEditing,
@@ -44,7 +46,8 @@ export function CommandActions({
   const confirmDestructive = useConfirmDestructive();
   const { command, risk, hasRedactionPlaceholder } = review;
   const isDestructive = risk.level === 'destructive';
-  const canSend = target.isConnected && command !== '' && !hasRedactionPlaceholder;
+  const canSend =
+    target.isConnected && command !== '' && !hasRedactionPlaceholder && !isSendDisabled;
 
   // After a reconnect the shell is in another directory, so an open question no longer applies.
   const connectionChangeCount = useRef(0);

@@ -38,6 +38,8 @@ interface Props extends ReviewOptions {
   header?: ReactNode;
   /** Styles the card as one of a screen's sections, instead of a panel of its own. */
   isInSection?: boolean;
+  /** Disables Run and Insert. */
+  isSendDisabled?: boolean;
   notice?: ReactNode;
   /** Shown at the end of the card, such as the command's output. */
   children?: ReactNode;
@@ -166,6 +168,7 @@ function CompleteCommandCard({ isWide, ...props }: Props & { isWide: boolean }):
           language={language}
           target={target}
           isEditing={isEditing}
+          isSendDisabled={props.isSendDisabled}
           isStretched={!isWide}
           hasSecondaryIcons={!props.isInSection}
           onToggleEditing={() => setIsEditing(!isEditing)}

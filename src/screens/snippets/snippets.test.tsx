@@ -1,10 +1,11 @@
 import { randomBytes } from 'node:crypto';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addDemoServer } from '../../../test/support/addDemoServer';
 import { buildSnippet, startScripts } from '../../../test/support/batchRuns';
 import { createAiTestServices, createMockTarget } from '../../../test/support/createAiTestServices';
 import { createTestServices } from '../../../test/support/createTestServices';
 import { renderRoute, renderWithServices } from '../../../test/support/renderWithServices';
+import { waitUntil } from '../../../test/support/waitUntil';
 import type { Snippet } from '../../types/snippet';
 import { GenerateSheet } from './editor/GenerateSheet';
 import { RunSnippetPanel } from './RunSnippetPanel';
@@ -110,6 +111,20 @@ describe('a batch', () => {
 
     expect(await screen.findByText('Run destructive command?')).toBeOnTheScreen();
   });
+
+  test('says before a rerun that a stopped snippet may have run', async () => {
+    const services = await createTestServices();
+    const server = await addDemoServer(services, { hostname: 'sudo-password.example.com' });
+    const run = await startScripts(services, ['sudo true'], [server]);
+    await waitUntil(() => run.listStatuses()[0] === 'running');
+    services.batchRunner.stopRun();
+    await run.waitForResults();
+    const user = await renderRoute(services, 'BatchRun', { runId: run.runId });
+
+    await pressButtons(user, 'Run the rest again');
+
+    expect(await screen.findByText(/may already have run/)).toBeOnTheScreen();
+  });
 });
 
 test('the editor refuses a body over 64 KB with its size', async () => {
@@ -178,4 +193,22 @@ test('the terminal panel needs the second confirmation for a destructive value',
 
   expect(await screen.findByText('Run destructive command?')).toBeOnTheScreen();
   expect(target.runCommand).not.toHaveBeenCalled();
+});
+
+describe('with a stopped clock', () => {
+  afterEach(() => jest.useRealTimers());
+
+  test('the terminal panel disables Run for the second half of a double tap', async () => {
+    const { services, server } = await createAiTestServices();
+    await services.snippets.saveRecord(buildSnippet({ title: 'Load' }));
+    await renderWithServices(
+      <RunSnippetPanel serverId={server.id} target={createMockTarget()} onClose={jest.fn()} />,
+      services,
+    );
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
+
+    await fireEvent.press(screen.getByRole('button', { name: 'Load' }));
+
+    expect(screen.getByRole('button', { name: 'Run' })).toBeDisabled();
+  });
 });

@@ -3,14 +3,17 @@ import { useConfirmDestructive } from '../../components/ai/useConfirmDestructive
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useServices } from '../../hooks/useServices';
-import { classifyScript } from '../../services/snippets/snippetRisk';
-import type { BatchPlan, BatchStep } from '../../types/batchRun';
+import { hasUnknownOutcome } from '../../services/batch/batchRuns';
+import { classifyStep, type StepDraft } from '../../services/batch/stepDraft';
+import type { BatchPlan, BatchResult, BatchStep } from '../../types/batchRun';
 import { AppError } from '../../utils/errors/AppError';
+import { DOUBLE_TAP_INTERVAL_MS } from './useDoubleTapGuard';
 
-interface Options {
-  /** Summarizes the plan in a question, for a rerun that has no review sheet. */
-  isRerun?: boolean;
-  onStarted(runId: string): void;
+interface PlanOrigin {
+  /** The reviewed drafts, whose scripts need not be classified again. */
+  drafts?: StepDraft[];
+  /** The results to repeat. A rerun has no review sheet, so a question summarizes it. */
+  rerunResults?: BatchResult[];
 }
 
 function listServerNames({ targets }: BatchPlan, { snippetId }: BatchStep): string[] {
@@ -18,51 +21,62 @@ function listServerNames({ targets }: BatchPlan, { snippetId }: BatchStep): stri
 }
 
 /** The one path from a plan to a run. Each destructive step needs its second confirmation. */
-export function useStartBatch({
-  isRerun,
-  onStarted,
-}: Options): [(plan: BatchPlan) => Promise<void>, boolean] {
+export function useStartBatch(
+  onStarted: (runId: string) => void,
+): [(plan: BatchPlan, origin: PlanOrigin) => Promise<void>, boolean] {
   const { batchRunner, platform } = useServices();
   const dialogs = useDialogs();
   const confirmDestructive = useConfirmDestructive();
 
-  function confirmRerun(plan: BatchPlan): Promise<boolean> {
+  function confirmRerun(plan: BatchPlan, results: BatchResult[]): Promise<boolean> {
+    const paragraphs = plan.steps.map(
+      step => `“${step.title}” on ${listServerNames(plan, step).join(', ')}.`,
+    );
+    if (results.some(hasUnknownOutcome)) {
+      paragraphs.push('A snippet that was cut off may already have run, in part or in full.');
+    }
+    paragraphs.push('The scripts and values are the same as before, without any later edits.');
     return dialogs.confirmAction({
       title: 'Run again?',
       icon: RotateCw,
-      message: [
-        ...plan.steps.map(step => `“${step.title}” on ${listServerNames(plan, step).join(', ')}.`),
-        'The scripts and values are the same as before, without any later edits.',
-      ].join('\n\n'),
+      message: paragraphs.join('\n\n'),
       confirmLabel: 'Run',
     });
   }
 
-  async function confirmStep(plan: BatchPlan, step: BatchStep): Promise<boolean> {
-    const { level, reasons } = classifyScript(step.script, step.language);
-    return (
-      level !== 'destructive' ||
-      confirmDestructive({
-        command: step.script,
-        language: step.language,
-        reasons,
-        serverNames: listServerNames(plan, step),
-      })
-    );
+  async function confirmPlan(
+    plan: BatchPlan,
+    { drafts = [], rerunResults }: PlanOrigin,
+  ): Promise<boolean> {
+    if (rerunResults && !(await confirmRerun(plan, rerunResults))) {
+      return false;
+    }
+    let followsDialog = rerunResults !== undefined;
+    for (const step of plan.steps) {
+      const { level, reasons } = classifyStep(step, drafts);
+      if (level !== 'destructive') {
+        continue;
+      }
+      // The buttons of two dialogs overlap, so one double tap would answer both.
+      if (followsDialog) {
+        await new Promise<void>(resolve => setTimeout(resolve, DOUBLE_TAP_INTERVAL_MS));
+      }
+      followsDialog = true;
+      const { script: command, language } = step;
+      const serverNames = listServerNames(plan, step);
+      if (!(await confirmDestructive({ command, language, reasons, serverNames }))) {
+        return false;
+      }
+    }
+    return true;
   }
 
-  return useAsyncAction(async (plan: BatchPlan) => {
+  return useAsyncAction(async (plan: BatchPlan, origin: PlanOrigin) => {
     if (!platform.network.getState().isConnected) {
       throw new AppError('noNetwork', 'no network is attached');
     }
-    if (isRerun && !(await confirmRerun(plan))) {
-      return;
+    if (await confirmPlan(plan, origin)) {
+      onStarted(await batchRunner.startRun(plan));
     }
-    for (const step of plan.steps) {
-      if (!(await confirmStep(plan, step))) {
-        return;
-      }
-    }
-    onStarted(await batchRunner.startRun(plan));
   });
 }

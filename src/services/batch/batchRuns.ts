@@ -15,6 +15,11 @@ export function isUnfinished({ status }: BatchResult): boolean {
   return status === 'pending' || status === 'connecting' || status === 'running';
 }
 
+/** Returns true if the snippet may have run although no exit code arrived. */
+export function hasUnknownOutcome({ status, startedAt, exitCode }: BatchResult): boolean {
+  return status === 'interrupted' || (startedAt !== null && exitCode === null);
+}
+
 export function listResults(run: BatchRun): BatchResult[] {
   return run.targets.flatMap(target => target.results);
 }

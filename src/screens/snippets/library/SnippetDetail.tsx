@@ -20,7 +20,7 @@ import {
   StatusBadge,
   TitleBar,
 } from '../../../components/ui';
-import { createStepDraft } from '../../../services/batch/stepDraft';
+import { previewRisk } from '../../../services/batch/stepDraft';
 import { SNIPPET_LANGUAGES } from '../../../services/snippets/languages';
 import { listVariables } from '../../../services/snippets/variables/placeholders';
 import { READABLE_WIDTH, spacing } from '../../../theme';
@@ -50,7 +50,7 @@ function DetailSections({ snippet, onShowRun }: Props): ReactNode {
   const recentRuns = (useBatchRuns().runs ?? [])
     .filter(run => run.steps.some(step => step.snippetId === snippet.id))
     .slice(0, RECENT_RUN_COUNT);
-  const riskWithDefaults = useMemo(() => createStepDraft(snippet).risk, [snippet]);
+  const riskWithDefaults = useMemo(() => previewRisk(snippet), [snippet]);
   return (
     <>
       <Card isPadded>
@@ -65,7 +65,7 @@ function DetailSections({ snippet, onShowRun }: Props): ReactNode {
         <AppText variant="footnote" color="foregroundTertiary">
           {riskWithDefaults
             ? formatReasons(riskWithDefaults.reasons)
-            : 'Its risk is checked once you fill in the variables.'}
+            : 'Its risk is checked before each run.'}
         </AppText>
       </Card>
       {variables.length > 0 && (

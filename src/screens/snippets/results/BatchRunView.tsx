@@ -34,7 +34,7 @@ export function BatchRunView({ run, leading, onShowRun }: Props): ReactNode {
   const [selectedResultId, setSelectedResultId] = useState<string | null>(null);
   const [explainRequest, setExplainRequest] = useState<ExplainRequest | null>(null);
   const selectedItem = listItems(run).find(item => item.result.id === selectedResultId);
-  const [startBatch] = useStartBatch({ isRerun: true, onStarted: onShowRun });
+  const [startBatch] = useStartBatch(onShowRun);
   const [shareRun, isSharing] = useAsyncAction(async () =>
     platform.system.shareText(
       await buildRunReport(run, resultId => batchRunner.readOutput(resultId)),
@@ -42,7 +42,8 @@ export function BatchRunView({ run, leading, onShowRun }: Props): ReactNode {
   );
   const runAgain = activeRunId
     ? undefined
-    : (results: BatchResult[]) => startBatch(buildRerunPlan(run, results, servers.listRecords()));
+    : (results: BatchResult[]) =>
+        startBatch(buildRerunPlan(run, results, servers.listRecords()), { rerunResults: results });
 
   const trailing =
     run.status === 'running' ? (

@@ -14,6 +14,7 @@ import { buildPlan } from '../../../services/batch/batchRuns';
 import {
   changeDraftValues,
   convertToSteps,
+  createInitialDraft,
   createStepDraft,
 } from '../../../services/batch/stepDraft';
 import { sortServers } from '../../../services/servers/serverList';
@@ -21,13 +22,12 @@ import type { VariableValues } from '../../../services/snippets/variables/render
 import type { Snippet } from '../../../types/snippet';
 import { ERROR_MESSAGES } from '../../../utils/errors/errorMessages';
 import { formatCount } from '../../../utils/format';
+import { useDoubleTapGuard } from '../useDoubleTapGuard';
 import { useStartBatch } from '../useStartBatch';
 import { ServerPicker } from './ServerPicker';
 import { StepCard } from './StepCard';
 import { TargetSummary } from './TargetSummary';
 
-/** Run appears where Continue was, and must not receive the second half of a double tap. */
-const DOUBLE_TAP_INTERVAL_MS = 400;
 /** Longer than the gap between two keys. */
 const TYPING_PAUSE_MS = 600;
 
@@ -43,24 +43,19 @@ export function BatchSetupSheet({ snippets, onStarted, onClose }: Props): ReactN
   const { isConnected } = useNetworkState();
   const [isReviewing, setIsReviewing] = useState(false);
   const [checkedIds, setCheckedIds] = useState<ReadonlySet<string>>(new Set());
-  const [drafts, setDrafts] = useState(() => snippets.map(snippet => createStepDraft(snippet)));
+  const [drafts, setDrafts] = useState(() => snippets.map(createInitialDraft));
   const [skipsAfterFailure, setSkipsAfterFailure] = useState(true);
   const [wasSubmitted, setWasSubmitted] = useState(false);
-  const [startBatch, isStarting] = useStartBatch({ onStarted });
+  const [startBatch, isStarting] = useStartBatch(onStarted);
   const checkedServers = servers.filter(server => checkedIds.has(server.id));
   const serverCountText = formatCount(checkedServers.length, 'server');
   const steps = convertToSteps(drafts);
   const isDestructive = drafts.some(draft => draft.risk?.level === 'destructive');
-
-  const [isRunEnabled, setIsRunEnabled] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsRunEnabled(isReviewing), DOUBLE_TAP_INTERVAL_MS);
-    return () => clearTimeout(timer);
-  }, [isReviewing]);
+  const isRunGuarded = useDoubleTapGuard(isReviewing);
 
   const hasStaleDraft = drafts.some(draft => draft.isStale);
   useEffect(() => {
-    if (!hasStaleDraft) {
+    if (!hasStaleDraft || !isReviewing) {
       return undefined;
     }
     const refreshDrafts = (): void =>
@@ -71,7 +66,7 @@ export function BatchSetupSheet({ snippets, onStarted, onClose }: Props): ReactN
       );
     const timer = setTimeout(refreshDrafts, TYPING_PAUSE_MS);
     return () => clearTimeout(timer);
-  }, [drafts, hasStaleDraft]);
+  }, [drafts, hasStaleDraft, isReviewing]);
 
   function changeValues(changedIndex: number, values: VariableValues): void {
     setDrafts(
@@ -90,7 +85,7 @@ export function BatchSetupSheet({ snippets, onStarted, onClose }: Props): ReactN
   async function submitPlan(): Promise<void> {
     setWasSubmitted(true);
     if (steps) {
-      await startBatch(buildPlan(steps, checkedServers, skipsAfterFailure));
+      await startBatch(buildPlan(steps, checkedServers, skipsAfterFailure), { drafts });
     }
   }
 
@@ -128,7 +123,7 @@ export function BatchSetupSheet({ snippets, onStarted, onClose }: Props): ReactN
           variant={isDestructive ? 'destructiveTinted' : 'primary'}
           icon={isDestructive ? TriangleAlert : Play}
           isIconFilled={!isDestructive}
-          isDisabled={!isConnected || !isRunEnabled || hasStaleDraft}
+          isDisabled={!isConnected || isRunGuarded || hasStaleDraft}
           isLoading={isStarting}
           onPress={submitPlan}
           style={styles.runButton}

@@ -16,6 +16,7 @@ import {
 import { spacing } from '../../../theme';
 import type { CommandTarget } from '../../../types/commandTarget';
 import type { Snippet } from '../../../types/snippet';
+import { useDoubleTapGuard } from '../useDoubleTapGuard';
 import { VariableFields } from '../VariableFields';
 
 interface Props {
@@ -36,6 +37,7 @@ export function SnippetReview({ snippet, serverId, target, onBack, onClose }: Pr
     hasVariables ? null : renderSnippet(snippet, values),
   );
   const script = rendered?.script ?? null;
+  const isRunGuarded = useDoubleTapGuard(script !== null);
   const classifyRisk = useCallback((text: string) => classifyScript(text, language), [language]);
 
   function submitValues(): void {
@@ -66,6 +68,7 @@ export function SnippetReview({ snippet, serverId, target, onBack, onClose }: Pr
         classifyRisk={classifyRisk}
         target={createSnippetTarget(services, { serverId, language, terminal: target })}
         header={header}
+        isSendDisabled={isRunGuarded}
         onClose={onClose}
         onSent={onClose}
       />
