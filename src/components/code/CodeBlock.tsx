@@ -5,6 +5,7 @@ import { useCopyText } from '../../hooks/useCopyText';
 import { createThemedStyles, radius, spacing } from '../../theme';
 import { IconButton } from '../ui';
 import { HighlightedCode } from './HighlightedCode';
+import { splitIntoBlocks } from './splitIntoBlocks';
 
 interface Props {
   code: string;
@@ -19,13 +20,18 @@ export function CodeBlock({ code, language, canCopy, isDestructive }: Props): Re
   const copyText = useCopyText();
   return (
     <View style={styles.box}>
-      <HighlightedCode
-        code={code}
-        language={language}
-        isDestructive={isDestructive}
-        selectable
-        style={[styles.code, canCopy && styles.codeBesideButton]}
-      />
+      <View style={[styles.code, canCopy && styles.codeBesideButton]}>
+        {splitIntoBlocks(code).map((block, index) => (
+          <HighlightedCode
+            key={index}
+            code={block}
+            // A later block may start inside a string, where highlighting would mislead.
+            language={index === 0 ? language : 'text'}
+            isDestructive={isDestructive}
+            selectable
+          />
+        ))}
+      </View>
       {canCopy && (
         <IconButton icon={Copy} accessibilityLabel="Copy code" onPress={() => copyText(code)} />
       )}

@@ -1,7 +1,8 @@
-import { useMemo, useRef, type ReactNode } from 'react';
+import { memo, useRef, type ReactNode } from 'react';
 import { ScrollView, Text, type NativeScrollEvent } from 'react-native';
-import { AppText } from '../ui';
 import { createThemedStyles, radius, spacing } from '../../theme';
+import { AppText } from '../ui';
+import { splitIntoBlocks } from './splitIntoBlocks';
 
 const SEVERITY_WORD = /\b(error|fatal|failed|failure|denied|emerg|crit|warn|warning)\b/i;
 /** More nested Text nodes would delay each update of a streaming output. */
@@ -15,25 +16,29 @@ interface Props {
   isStreaming: boolean;
 }
 
+const OutputBlock = memo(function OutputBlockView({ text }: { text: string }): ReactNode {
+  const styles = useStyles();
+  const parts = text.split(SEVERITY_WORD);
+  // The pattern's group puts each matched word at an odd index.
+  const renderPart = (part: string, index: number): ReactNode =>
+    index % 2 === 0 ? (
+      part
+    ) : (
+      <Text key={index} style={/^warn/i.test(part) ? styles.warning : styles.error}>
+        {part}
+      </Text>
+    );
+  return (
+    <AppText variant="monospace" selectable>
+      {parts.length > MAX_COLORED_PART_COUNT ? text : parts.map(renderPart)}
+    </AppText>
+  );
+});
+
 export function ResultOutput({ output, placeholder, isStreaming }: Props): ReactNode {
   const styles = useStyles();
   const scrollView = useRef<ScrollView>(null);
   const isFollowing = useRef(isStreaming);
-  const spans = useMemo(() => {
-    // The pattern's group puts each matched word at an odd index.
-    const parts = output.split(SEVERITY_WORD);
-    return parts.length > MAX_COLORED_PART_COUNT
-      ? output
-      : parts.map((part, index) =>
-          index % 2 === 0 ? (
-            part
-          ) : (
-            <Text key={index} style={/^warn/i.test(part) ? styles.warning : styles.error}>
-              {part}
-            </Text>
-          ),
-        );
-  }, [output, styles]);
 
   function handleScroll({
     contentOffset,
@@ -56,9 +61,13 @@ export function ResultOutput({ output, placeholder, isStreaming }: Props): React
       style={styles.box}
       contentContainerStyle={styles.content}
     >
-      <AppText variant="monospace" color={output ? 'foreground' : 'foregroundTertiary'} selectable>
-        {output ? spans : placeholder}
-      </AppText>
+      {output ? (
+        splitIntoBlocks(output).map((text, index) => <OutputBlock key={index} text={text} />)
+      ) : (
+        <AppText variant="monospace" color="foregroundTertiary">
+          {placeholder}
+        </AppText>
+      )}
     </ScrollView>
   );
 }
