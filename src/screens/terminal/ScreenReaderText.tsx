@@ -26,8 +26,9 @@ interface VisibleLine {
   rowCount: number;
 }
 
-function readVisibleLines({ emulator }: TerminalModel): VisibleLine[] {
-  const { buffer, size } = emulator;
+function readVisibleLines({ emulator, viewport }: TerminalModel): VisibleLine[] {
+  const { size } = emulator;
+  const { buffer } = viewport;
   const { viewportY } = buffer;
   const lines = readLogicalLines(buffer, viewportY, viewportY + size.rowCount).map(line => {
     const start = { lineIndex: Math.max(line.firstLineIndex, viewportY), columnIndex: 0 };
@@ -92,7 +93,7 @@ function VisibleLines({ model, grid }: Props): ReactNode {
     { nativeEvent: { actionName } }: AccessibilityActionEvent,
     rowIndex: number,
   ): void {
-    const { buffer } = model.emulator;
+    const { buffer } = model.viewport;
     if (actionName === 'selectOutput') {
       model.viewport.setSelection(findOutputRange(buffer, buffer.viewportY + rowIndex));
     } else {

@@ -35,7 +35,7 @@ export function useClipboardActions(session: TerminalSession): ClipboardActions 
   const { clipboard, system } = useServices().platform;
   const dialogs = useDialogs();
   const copyText = useCopyText();
-  const { emulator, viewport, input } = session.model;
+  const { viewport, input } = session.model;
 
   function confirmPaste(text: string): Promise<boolean> {
     const lines = text.replace(/\n$/, '').split('\n');
@@ -69,7 +69,7 @@ export function useClipboardActions(session: TerminalSession): ClipboardActions 
   return {
     copySelection,
     shareSelection: () => system.shareText(viewport.getSelectedText()).catch(dialogs.showError),
-    selectAll: () => viewport.setSelection(findContentRange(emulator.buffer)),
+    selectAll: () => viewport.setSelection(findContentRange(viewport.buffer)),
     pasteClipboard: () => pasteClipboard().catch(dialogs.showError),
   };
 }

@@ -68,3 +68,15 @@ test('a drag that rests at the top edge selects into the scrollback', async () =
 
   expect(viewport.getSelectedText()).toMatch(/^line 1\n/);
 });
+
+test('a drag keeps its start while a full scrollback drops lines', async () => {
+  const terminal = await createTestTerminal(buildNumberedLines(11_000), GRID);
+  const controller = new SelectionController(terminal, GRID);
+  controller.startLongPress(getCellCenter(0, 4));
+
+  await terminal.writeOutput(buildNumberedLines(3, 11_001));
+  controller.moveDrag(getCellCenter(20, 5));
+  controller.endDrag();
+
+  expect(terminal.viewport.getSelectedText()).toBe('line 10996\nline 10997');
+});

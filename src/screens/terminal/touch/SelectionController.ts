@@ -11,6 +11,7 @@ import {
   findWordRange,
 } from '../../../services/terminal/display/textRanges';
 import { containsPosition, joinRanges } from '../../../services/terminal/emulator/bufferText';
+import { LineAnchor } from '../../../services/terminal/emulator/LineAnchor';
 import type { CellPosition, CellRange } from '../../../services/terminal/types';
 import { FrameLoop } from './FrameLoop';
 
@@ -27,11 +28,20 @@ const EDGE_LINES_PER_MS_PER_POINT = 0.001;
 interface Drag {
   /** The part of the selection that stays. */
   fixedRange: CellRange;
+  /** Follows `fixedRange` while a full scrollback drops lines. */
+  anchor: LineAnchor;
   /** From the finger to the cell that it moves, so that the finger does not cover that cell. */
   offset: Point;
   startPoint: Point;
   /** Null until the finger has moved by `MIN_DRAG_DISTANCE`. */
   point: Point | null;
+}
+
+function locateFixedRange({ fixedRange: { start, end }, anchor }: Drag): CellRange {
+  return {
+    start: { ...start, lineIndex: start.lineIndex + anchor.lineOffset },
+    end: { ...end, lineIndex: end.lineIndex + anchor.lineOffset },
+  };
 }
 
 /** Turns touches into a selection. */
@@ -54,7 +64,7 @@ export class SelectionController {
 
   /** Returns false, and clears the selection, if there is no word at `point`. */
   selectWord(point: Point): boolean {
-    const range = findWordRange(this.model.emulator.buffer, this.findPosition(point));
+    const range = findWordRange(this.model.viewport.buffer, this.findPosition(point));
     this.model.viewport.setSelection(range);
     return range !== null;
   }
@@ -65,18 +75,18 @@ export class SelectionController {
     const selection = viewport.getSelection();
     const isInside = selection !== null && containsPosition(selection, this.findPosition(point));
     const word = isInside
-      ? findWordRange(this.model.emulator.buffer, this.findPosition(point))
+      ? findWordRange(this.model.viewport.buffer, this.findPosition(point))
       : null;
     viewport.setSelection(JSON.stringify(word) === JSON.stringify(selection) ? null : word);
   }
 
   /** Selects the command output at `point`. If the finger then moves, it selects from that word on. */
   startLongPress(point: Point): void {
-    const { buffer } = this.model.emulator;
+    const { buffer } = this.model.viewport;
     const position = this.findPosition(point);
     const fixedRange = findWordRange(buffer, position) ?? findCharacterRange(buffer, position);
     this.model.viewport.setSelection(findOutputRange(buffer, position.lineIndex));
-    this.startDrag({ fixedRange, offset: { x: 0, y: 0 }, startPoint: point, point: null });
+    this.startDrag(fixedRange, point, { x: 0, y: 0 });
   }
 
   /** Returns false if no handle is near `point`. */
@@ -93,14 +103,14 @@ export class SelectionController {
     if (nearest.distance > HANDLE_TOUCH_RADIUS) {
       return false;
     }
-    const fixedRange = findCharacterRange(this.model.emulator.buffer, nearest.fixedCell);
-    this.startDrag({ fixedRange, offset: nearest.offset, startPoint: point, point: null });
+    const fixedRange = findCharacterRange(this.model.viewport.buffer, nearest.fixedCell);
+    this.startDrag(fixedRange, point, nearest.offset);
     return true;
   }
 
   moveDrag(point: Point): void {
     const { drag } = this;
-    if (!drag) {
+    if (!drag || drag.anchor.isLost) {
       return;
     }
     if (
@@ -113,12 +123,16 @@ export class SelectionController {
         y: point.y + drag.offset.y,
       });
       this.model.viewport.setSelection(
-        joinRanges(drag.fixedRange, findCharacterRange(this.model.emulator.buffer, position)),
+        joinRanges(
+          locateFixedRange(drag),
+          findCharacterRange(this.model.viewport.buffer, position),
+        ),
       );
     }
   }
 
   endDrag(): void {
+    this.drag?.anchor.dispose();
     this.drag = null;
     this.edgeScrolling.stop();
   }
@@ -132,7 +146,10 @@ export class SelectionController {
     return { offset, distance: Math.hypot(offset.x, offset.y) };
   }
 
-  private startDrag(drag: Drag): void {
+  private startDrag(fixedRange: CellRange, startPoint: Point, offset: Point): void {
+    this.endDrag();
+    const anchor = new LineAnchor(this.model.emulator, fixedRange.start.lineIndex);
+    const drag: Drag = { fixedRange, anchor, offset, startPoint, point: null };
     this.drag = drag;
     this.edgeScrolling.start(elapsedMs => {
       if (drag.point) {

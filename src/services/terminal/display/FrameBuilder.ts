@@ -1,3 +1,4 @@
+import type { IBuffer } from '@xterm/headless';
 import type { ExtraModes } from '../emulator/extraModes';
 import type { TerminalEmulator } from '../emulator/TerminalEmulator';
 import type { CellPosition, CellRange } from '../types';
@@ -26,13 +27,15 @@ export interface Frame {
 /** Reads what is in view. Between two outputs it reads a line once, so scrolling costs little. */
 export class FrameBuilder {
   private rowsByLineIndex = new Map<number, StyledRow>();
+  private cachedBuffer: IBuffer | null = null;
   private cachedRevision = -1;
 
   constructor(private readonly source: FrameSource) {}
 
   buildFrame(): Frame {
     const { emulator, viewport, search } = this.source;
-    const { buffer, extraModes, size } = emulator;
+    const { extraModes, size } = emulator;
+    const { buffer } = viewport;
     const scrollPosition = viewport.getScrollPosition();
     const startIndex = Math.floor(scrollPosition);
     const endIndex = Math.ceil(scrollPosition) + size.rowCount;
@@ -53,15 +56,19 @@ export class FrameBuilder {
   }
 
   private readRows(startIndex: number, endIndex: number): StyledRow[] {
-    const { buffer, revision, size } = this.source.emulator;
-    const cachedRows = revision === this.cachedRevision ? this.rowsByLineIndex : null;
-    const cell = buffer.getNullCell();
+    const { revision, size } = this.source.emulator;
+    const { buffer } = this.source.viewport;
+    const isCacheValid = buffer === this.cachedBuffer && revision === this.cachedRevision;
+    const cachedRows = isCacheValid ? this.rowsByLineIndex : null;
+    const scratchCell = buffer.getNullCell();
+    this.cachedBuffer = buffer;
     this.cachedRevision = revision;
     this.rowsByLineIndex = new Map();
     for (let lineIndex = startIndex; lineIndex < endIndex; lineIndex++) {
       const line = buffer.getLine(lineIndex);
       if (line) {
-        const row = cachedRows?.get(lineIndex) ?? readStyledRow(line, size.columnCount, cell);
+        const row =
+          cachedRows?.get(lineIndex) ?? readStyledRow(line, size.columnCount, scratchCell);
         this.rowsByLineIndex.set(lineIndex, row);
       }
     }

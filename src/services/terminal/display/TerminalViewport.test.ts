@@ -3,6 +3,7 @@ import {
   createTestTerminal,
   readVisibleText,
 } from '../../../../test/support/terminalModel';
+import { FrameBuilder } from './FrameBuilder';
 import { findOutputRange } from './textRanges';
 
 async function createTerminalWithSelection(lineCount: number) {
@@ -75,4 +76,57 @@ test.each([20, 100])('keeps whole lines selected at a new width of %i', async co
   emulator.resize({ columnCount, rowCount: 10 });
 
   expect(viewport.getSelectedText()).toBe(`${line}\n${line}`);
+});
+
+test('starts a selection at the oldest line after its own start is dropped', async () => {
+  const { viewport, writeOutput } = await createTestTerminal(buildNumberedLines(10_009));
+  viewport.setSelection({
+    start: { lineIndex: 0, columnIndex: 3 },
+    end: { lineIndex: 2, columnIndex: 40 },
+  });
+
+  await writeOutput('one more\r\n');
+
+  expect(viewport.getSelectedText()).toBe('line 2\nline 3');
+});
+
+describe('when output overwrites a selection on the alternate screen', () => {
+  const OUTPUT = `日本語\x1b[2C${'x'.repeat(50)}`;
+  const EXPECTED_TEXT = `日本語  ${'x'.repeat(50)}`;
+
+  async function createOverwrittenTerminal() {
+    const terminal = await createTestTerminal(`\x1b[?1049h\x1b[31m${OUTPUT}`);
+    const frameBuilder = new FrameBuilder(terminal);
+    const initialRows = frameBuilder.buildFrame().rows;
+    terminal.viewport.setSelection(findOutputRange(terminal.emulator.buffer, 0));
+    await terminal.writeOutput('\x1b[2J\x1b[Hnew');
+    return { ...terminal, frameBuilder, initialRows };
+  }
+
+  test('keeps the selected text', async () => {
+    const { viewport } = await createOverwrittenTerminal();
+
+    expect(viewport.getSelectedText()).toBe(EXPECTED_TEXT);
+  });
+
+  test('keeps drawing the selected screen', async () => {
+    const { frameBuilder, initialRows } = await createOverwrittenTerminal();
+
+    expect(frameBuilder.buildFrame().rows).toEqual(initialRows);
+  });
+
+  test('reports that the view is not at the end', async () => {
+    const { viewport } = await createOverwrittenTerminal();
+
+    expect(viewport.store.getState().isAtEnd).toBe(false);
+  });
+
+  test('draws the new output once the selection ends', async () => {
+    const { viewport, frameBuilder } = await createOverwrittenTerminal();
+    frameBuilder.buildFrame();
+
+    viewport.setSelection(null);
+
+    expect(frameBuilder.buildFrame().rows[0].runs[0].cells.join('')).toBe('new');
+  });
 });

@@ -1,7 +1,9 @@
+import type { IBuffer } from '@xterm/headless';
 import { createStore } from 'zustand/vanilla';
 import { clampNumber } from '../../../utils/clampNumber';
 import { ListenerSet } from '../../../utils/ListenerSet';
 import { findWrapStart, readLogicalLine, readRangeText } from '../emulator/bufferText';
+import { copyBuffer } from '../emulator/copyBuffer';
 import { LineAnchor } from '../emulator/LineAnchor';
 import type { TerminalEmulator } from '../emulator/TerminalEmulator';
 import type { CellPosition, CellRange } from '../types';
@@ -11,6 +13,11 @@ interface ViewportState {
   hasSelection: boolean;
 }
 
+interface Snapshot {
+  buffer: IBuffer;
+  revision: number;
+}
+
 interface Selection {
   /** The start of the last logical line. The line indexes below are relative to its creation. */
   anchor: LineAnchor;
@@ -18,6 +25,8 @@ interface Selection {
   range: CellRange;
   /** The viewport stays here, so that new output does not carry the selection away. */
   viewportLineIndex: number;
+  /** The alternate screen has no scrollback to stay in, so this copy of it is shown instead. */
+  snapshot: Snapshot | null;
 }
 
 /** Which lines of a terminal are in view, and which cells are selected. */
@@ -42,6 +51,11 @@ export class TerminalViewport {
         columnCount = cols;
       }
     });
+  }
+
+  /** The buffer that is drawn and that a selection refers to. */
+  get buffer(): IBuffer {
+    return this.selection?.snapshot?.buffer ?? this.emulator.buffer;
   }
 
   /** Returns the index of the line at the top edge, with a fraction between lines. */
@@ -86,17 +100,17 @@ export class TerminalViewport {
       return null;
     }
     const { anchor, range } = this.selection;
-    const { buffer, size } = this.emulator;
-    const movePosition = ({ lineIndex, columnIndex }: CellPosition): CellPosition => ({
-      lineIndex: clampNumber(lineIndex + anchor.lineOffset, 0, buffer.length - 1),
-      columnIndex: Math.min(columnIndex, size.columnCount),
-    });
+    const movePosition = (position: CellPosition): CellPosition => {
+      const lineIndex = Math.min(position.lineIndex + anchor.lineOffset, this.buffer.length - 1);
+      const columnIndex = Math.min(position.columnIndex, this.emulator.size.columnCount);
+      return lineIndex < 0 ? { lineIndex: 0, columnIndex: 0 } : { lineIndex, columnIndex };
+    };
     return { start: movePosition(range.start), end: movePosition(range.end) };
   }
 
   getSelectedText(): string {
     const range = this.getSelection();
-    return range ? readRangeText(this.emulator.buffer, range) : '';
+    return range ? readRangeText(this.buffer, range) : '';
   }
 
   setSelection(range: CellRange | null): void {
@@ -111,8 +125,14 @@ export class TerminalViewport {
       startAnchor: new LineAnchor(emulator, range.start.lineIndex),
       range,
       viewportLineIndex: emulator.buffer.viewportY,
+      snapshot: this.selection?.snapshot ?? this.copyAlternateScreen(),
     };
     this.reportChange();
+  }
+
+  private copyAlternateScreen(): Snapshot | null {
+    const { buffer, isAlternateScreen, revision } = this.emulator;
+    return isAlternateScreen ? { buffer: copyBuffer(buffer), revision } : null;
   }
 
   /** Whole lines stay selected when the width changes, as it does when Explain opens beside them. */
@@ -154,7 +174,8 @@ export class TerminalViewport {
 
   private publishState(): void {
     const { viewportY, baseY } = this.emulator.buffer;
-    const isAtEnd = viewportY === baseY;
+    const shownRevision = this.selection?.snapshot?.revision ?? this.emulator.revision;
+    const isAtEnd = viewportY === baseY && shownRevision === this.emulator.revision;
     const hasSelection = this.selection !== null;
     const state = this.store.getState();
     if (isAtEnd !== state.isAtEnd || hasSelection !== state.hasSelection) {

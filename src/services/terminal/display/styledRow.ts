@@ -9,6 +9,7 @@ export const INVERSE_FLAG = 16;
 export const INVISIBLE_FLAG = 32;
 export const STRIKETHROUGH_FLAG = 64;
 export const OVERLINE_FLAG = 128;
+export const BLINK_FLAG = 256;
 
 const SPACE_CODE = 0x20;
 
@@ -37,36 +38,39 @@ function readFlags(cell: IBufferCell): number {
     (cell.isInverse() && INVERSE_FLAG) |
     (cell.isInvisible() && INVISIBLE_FLAG) |
     (cell.isStrikethrough() && STRIKETHROUGH_FLAG) |
-    (cell.isOverline() && OVERLINE_FLAG)
+    (cell.isOverline() && OVERLINE_FLAG) |
+    (cell.isBlink() && BLINK_FLAG)
   );
 }
 
-function countUsedColumns(line: IBufferLine, columnCount: number, cell: IBufferCell): number {
-  let usedCount = Math.min(columnCount, line.length);
-  while (
-    line.getCell(usedCount - 1, cell) &&
-    cell.getCode() <= SPACE_CODE &&
-    cell.isAttributeDefault()
-  ) {
-    usedCount -= 1;
+function countUsedColumns(
+  line: IBufferLine,
+  columnCount: number,
+  scratchCell: IBufferCell,
+): number {
+  for (let columnIndex = columnCount - 1; columnIndex >= 0; columnIndex--) {
+    const cell = line.getCell(columnIndex, scratchCell);
+    if (cell && (cell.getCode() > SPACE_CODE || !cell.isAttributeDefault())) {
+      return columnIndex + 1;
+    }
   }
-  return usedCount;
+  return 0;
 }
 
-/** `cell` is scratch space, which saves an allocation for each column. */
+/** `scratchCell` saves an allocation for each column. */
 export function readStyledRow(
   line: IBufferLine,
   columnCount: number,
-  cell: IBufferCell,
+  scratchCell: IBufferCell,
 ): StyledRow {
-  const usedColumnCount = countUsedColumns(line, columnCount, cell);
+  const usedColumnCount = countUsedColumns(line, columnCount, scratchCell);
   // Metro compiles each use of an import to a `require` call, which is too slow for this loop.
   const defaultColor = DEFAULT_COLOR;
   const rgbFlag = RGB_COLOR_FLAG;
   const runs: StyledRun[] = [];
   let run: StyledRun | undefined;
   for (let columnIndex = 0; columnIndex < usedColumnCount; columnIndex++) {
-    line.getCell(columnIndex, cell);
+    const cell = line.getCell(columnIndex, scratchCell) ?? scratchCell;
     let foreground = defaultColor;
     let background = defaultColor;
     let flags = 0;
@@ -86,6 +90,10 @@ export function readStyledRow(
     }
     run.cells.push(cell.getChars() || (cell.getWidth() === 0 ? '' : ' '));
   }
+  return createStyledRow(runs);
+}
+
+export function createStyledRow(runs: StyledRun[]): StyledRow {
   return { key: runs.map(formatRunKey).join('\n'), runs };
 }
 

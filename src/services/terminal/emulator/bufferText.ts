@@ -88,16 +88,17 @@ export function readRecentOutput(buffer: IBuffer, lineCount: number): string {
 /** Returns the cells of each UTF-16 code unit of `line.text`. */
 export function mapTextToCells(buffer: IBuffer, line: LogicalLine): CellRange[] {
   const ranges: CellRange[] = [];
-  const cell = buffer.getNullCell();
+  const scratchCell = buffer.getNullCell();
   for (let lineIndex = line.firstLineIndex; lineIndex <= line.lastLineIndex; lineIndex++) {
     const bufferLine = buffer.getLine(lineIndex);
     const endOffset = ranges.length + (bufferLine?.translateToString(true).length ?? 0);
     let columnIndex = 0;
-    while (ranges.length < endOffset && bufferLine?.getCell(columnIndex, cell)) {
+    while (ranges.length < endOffset) {
+      const cell = bufferLine?.getCell(columnIndex, scratchCell);
       const start = { lineIndex, columnIndex };
-      columnIndex += cell.getWidth() || 1;
+      columnIndex += cell?.getWidth() || 1;
       const range = { start, end: { lineIndex, columnIndex } };
-      for (let unitCount = cell.getChars().length || 1; unitCount > 0; unitCount--) {
+      for (let unitCount = cell?.getChars().length || 1; unitCount > 0; unitCount--) {
         ranges.push(range);
       }
     }
