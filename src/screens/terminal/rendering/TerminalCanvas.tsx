@@ -12,7 +12,10 @@ import { startRendering } from './startRendering';
 import { TerminalRenderer } from './TerminalRenderer';
 import { useTerminalFonts } from './useTerminalFonts';
 
-/** Runs on the UI thread, which is the only place where no draw can still need the old picture. */
+/**
+ * Runs on the UI thread, where Skia reads `layer`, so it never reads a disposed picture. A draw in
+ * progress is safe too: the native view holds its own reference to the picture.
+ */
 function replacePicture(layer: SharedValue<SkPicture>, picture: SkPicture | null): void {
   'worklet';
   if (picture) {
@@ -46,7 +49,7 @@ export function TerminalCanvas({ source, grid, appearance, isFocused }: Props): 
     if (!fonts || !isVisible) {
       return undefined;
     }
-    const replacePictures = (content: SkPicture | null, cursor: SkPicture): void => {
+    const replacePictures = (content: SkPicture | null, cursor: SkPicture | null): void => {
       'worklet';
       replacePicture(contentLayer, content);
       replacePicture(cursorLayer, cursor);

@@ -10,6 +10,7 @@ import { calculateGrid } from '../../../services/terminal/display/grid';
 import { GlyphPainter, type TerminalFonts } from './GlyphPainter';
 import { CURSOR_BLINK_INTERVAL_MS, startRendering } from './startRendering';
 import { TerminalRenderer } from './TerminalRenderer';
+import { TEXT_BLINK_INTERVAL_MS } from './TextBlinker';
 
 // The package's own build for Node, which draws with the same Skia.
 jest.mock('@shopify/react-native-skia', () => {
@@ -117,6 +118,10 @@ test.each([
 
 test('draws an underline below the baseline', async () => {
   expect((await drawOutput('\x1b[4m ')).listColors(0.5, 0.75, 0.5, 1)).toContain(WHITE);
+});
+
+test('draws an overline at the top of the cell', async () => {
+  expect((await drawOutput('\x1b[53m ')).getColor(0.5, 0)).toBe(WHITE);
 });
 
 test('draws bold text heavier', async () => {
@@ -240,6 +245,46 @@ test('draws nothing but the cursor while idle', async () => {
   stopRendering();
 
   expect(contents.slice(1)).toEqual([null, null, null]);
+});
+
+describe('blinking text', () => {
+  async function startBlinking() {
+    const scene = await createScene('\x1b[5malarm\x1b[25m steady');
+    const drawRun = jest.spyOn(GlyphPainter.prototype, 'drawRun');
+    jest.useFakeTimers();
+    startRendering({
+      source: scene,
+      renderer: scene.renderer,
+      cursorStyle: { shape: 'bar', isBlinking: false },
+      isFocused: true,
+      showPictures: () => {},
+    });
+    return { listDrawnTexts: () => drawRun.mock.calls.map(([, run]) => run.cells.join('')) };
+  }
+
+  test('disappears in every second phase', async () => {
+    const { listDrawnTexts } = await startBlinking();
+
+    jest.advanceTimersByTime(2 * TEXT_BLINK_INTERVAL_MS);
+
+    expect(listDrawnTexts()).toEqual(['alarm', ' steady', ' steady', 'alarm', ' steady']);
+  });
+
+  test('stops within five seconds of the last frame', async () => {
+    await startBlinking();
+
+    jest.advanceTimersByTime(5000);
+
+    expect(jest.getTimerCount()).toBe(0);
+  });
+
+  test('is visible after it has stopped', async () => {
+    const { listDrawnTexts } = await startBlinking();
+
+    jest.runAllTimers();
+
+    expect(listDrawnTexts().slice(-2)).toEqual(['alarm', ' steady']);
+  });
 });
 
 test('disposes a renderer whose paragraph builder has no dispose method, as on iOS', async () => {

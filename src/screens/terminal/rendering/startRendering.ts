@@ -3,6 +3,7 @@ import type { Frame, FrameSource } from '../../../services/terminal/display/Fram
 import { subscribeToFrames } from '../../../services/terminal/display/subscribeToFrames';
 import type { CursorShape } from '../../../types/terminalTheme';
 import type { TerminalRenderer } from './TerminalRenderer';
+import { TextBlinker } from './TextBlinker';
 
 export const CURSOR_BLINK_INTERVAL_MS = 600;
 
@@ -12,11 +13,11 @@ interface RenderingOptions {
   /** The user's setting, which a program can override. */
   cursorStyle: { shape: CursorShape; isBlinking: boolean };
   isFocused: boolean;
-  /** Takes ownership of the pictures. `content` is null when only the cursor has changed. */
-  showPictures(content: SkPicture | null, cursor: SkPicture): void;
+  /** Takes ownership of the pictures. Null stands for a layer that has not changed. */
+  showPictures(content: SkPicture | null, cursor: SkPicture | null): void;
 }
 
-/** Draws each frame and blinks the cursor, until the returned function is called. */
+/** Draws each frame and blinks the cursor and text, until the returned function is called. */
 export function startRendering({
   source,
   renderer,
@@ -24,18 +25,23 @@ export function startRendering({
   isFocused,
   showPictures,
 }: RenderingOptions): () => void {
-  let blinkTimer: ReturnType<typeof setInterval> | undefined;
+  let cursorTimer: ReturnType<typeof setInterval> | undefined;
+  let latestFrame: Frame;
+  const textBlinker = new TextBlinker(() => showPictures(recordContent(), null));
+
+  function recordContent(): SkPicture {
+    return renderer.recordContent(textBlinker.applyPhase(latestFrame));
+  }
 
   function drawFrame(frame: Frame): void {
+    latestFrame = frame;
+    textBlinker.recordFrame(frame);
     const { shape, isBlinking } = frame.cursor?.style ?? cursorStyle;
-    showPictures(
-      renderer.recordContent(frame),
-      renderer.recordCursor(frame, isFocused ? shape : 'outline'),
-    );
-    clearInterval(blinkTimer);
+    showPictures(recordContent(), renderer.recordCursor(frame, isFocused ? shape : 'outline'));
+    clearInterval(cursorTimer);
     if (frame.cursor && isFocused && isBlinking) {
       let isCursorShown = true;
-      blinkTimer = setInterval(() => {
+      cursorTimer = setInterval(() => {
         isCursorShown = !isCursorShown;
         showPictures(null, renderer.recordCursor(frame, isCursorShown ? shape : null));
       }, CURSOR_BLINK_INTERVAL_MS);
@@ -45,6 +51,7 @@ export function startRendering({
   const unsubscribe = subscribeToFrames(source, drawFrame);
   return () => {
     unsubscribe();
-    clearInterval(blinkTimer);
+    textBlinker.stopBlinking();
+    clearInterval(cursorTimer);
   };
 }
