@@ -46,7 +46,7 @@ export type KeyName = keyof typeof NAMED_KEYS;
 /** A named key, or the text that a key types. */
 export type Key = { name: KeyName } | { text: string };
 
-/** The control characters of the keys outside `@`, `A` to `Z` and `[\]^_`. */
+/** The control characters of the keys outside the ASCII range from `@` to `~`. */
 const CONTROL_ALIASES = new Map([
   [' ', '\x00'],
   ['2', '\x00'],
@@ -62,7 +62,7 @@ const CONTROL_ALIASES = new Map([
 ]);
 
 function applyControl(text: string): string {
-  return /^[@-_a-z]$/.test(text)
+  return /^[@-~]$/.test(text)
     ? String.fromCharCode(text.charCodeAt(0) & 0x1f)
     : (CONTROL_ALIASES.get(text) ?? text);
 }
@@ -78,7 +78,7 @@ export function encodeKey(
     return metaPrefix + (hasControl ? applyControl(key.text) : key.text);
   }
   if (key.name === 'tab' && hasShift) {
-    return `${ESC}[Z`;
+    return `${metaPrefix}${ESC}[Z`;
   }
   if (key.name === 'backspace' && hasControl) {
     return `${metaPrefix}\b`;
