@@ -1,20 +1,10 @@
 import type { TerminalEmulator } from './emulator/TerminalEmulator';
-
-const SHELL_PROMPT_PATTERNS = [
-  /[$#%❯] $/,
-  // fish, then tcsh and openSUSE's bash.
-  /^\S+@\S+ [~/][^>]*> $/,
-  /^[\w.@-]+:[~/][^>]*> $/,
-  // PowerShell, then cmd.exe.
-  /^PS [A-Z]:\\[^>]*> $/,
-  /^(\S+@\S+ )?[A-Z]:\\[^>]*>$/,
-];
-
-/** psql's `db=# `, and progress output such as `42% ` or `#### `. */
-const PROMPT_LOOKALIKE_PATTERN = /^\w+[=\-'"(][*!]?# $|(^|[\s[(])[\d.]+ ?% $|## $/;
-
-/** Questions and continuation prompts, which one confirmation must not turn into shell prompts. */
-const QUESTION_PATTERN = /[:?]\s*$|\by(es)?\/no?\b|^\w*> $|^\s*$/i;
+import {
+  canBeCommentStart,
+  canBeShellPrompt,
+  isKnownShellPrompt,
+  isPagerPrompt,
+} from './promptPatterns';
 
 /** A longer line is output, and is not matched against the patterns. */
 const MAX_PROMPT_LENGTH = 500;
@@ -23,7 +13,8 @@ const ENTER_OR_INTERRUPT_PATTERN = /(^|[^\x1b])[\r\x03]$/;
 /** Backspace, Ctrl+U and Ctrl+W. */
 const ERASE_KEY_PATTERN = /^[\x7f\x15\x17]$/;
 const CONTROL_CHARACTER_PATTERN = /[\x00-\x1f\x7f]/;
-const CLEAR_SCREEN_KEY = '\x0c';
+/** Ctrl+D, Ctrl+L and Ctrl+Z, which leave no input behind. */
+const NON_EDITING_KEY_PATTERN = /^[\x04\x0c\x1a]$/;
 
 /**
  * The input since the last Enter or Ctrl+C: none, text, text whose last key erased, or keys that can
@@ -73,9 +64,9 @@ export class PromptTracker {
     }
     this.hasReceivedInput = true;
     this.isAwaitingOutput = true;
-    if (ENTER_OR_INTERRUPT_PATTERN.test(data.slice(-2))) {
+    if (ENTER_OR_INTERRUPT_PATTERN.test(data.slice(-2)) || this.isQuitKey(data)) {
       this.pendingInput = 'none';
-    } else if (this.pendingInput === 'unknown' || data === CLEAR_SCREEN_KEY) {
+    } else if (this.pendingInput === 'unknown' || NON_EDITING_KEY_PATTERN.test(data)) {
       return;
     } else if (ERASE_KEY_PATTERN.test(data)) {
       this.pendingInput = 'erased';
@@ -87,11 +78,8 @@ export class PromptTracker {
   /** Returns the prompt if a shell waits at it with nothing typed, and otherwise null. */
   readEmptyPrompt(): string | null {
     const line = this.readIdleLine();
-    if (line === null || this.confirmedPrompts.has(line)) {
-      return line;
-    }
-    const isPrompt = SHELL_PROMPT_PATTERNS.some(pattern => pattern.test(line));
-    return isPrompt && !PROMPT_LOOKALIKE_PATTERN.test(line) ? line : null;
+    const isPrompt = line !== null && (this.confirmedPrompts.has(line) || isKnownShellPrompt(line));
+    return isPrompt ? line : null;
   }
 
   /** True if something was typed and not yet entered, so that waiting would bring no prompt. */
@@ -102,9 +90,22 @@ export class PromptTracker {
   /** Treats the cursor's line as a prompt from now on, if it can be one. */
   confirmPrompt(): void {
     const line = this.readIdleLine();
-    if (line !== null && !QUESTION_PATTERN.test(line) && !PROMPT_LOOKALIKE_PATTERN.test(line)) {
+    if (line !== null && canBeShellPrompt(line)) {
       this.confirmedPrompts.add(line);
     }
+  }
+
+  /**
+   * A pager, or a monitor that hides the cursor, consumes its `q`. No change of screen shows that
+   * inside tmux, or for top and the pagers of git and systemctl.
+   */
+  private isQuitKey(data: string): boolean {
+    if (data !== 'q') {
+      return false;
+    }
+    const { buffer, extraModes } = this.emulator;
+    const cursorLine = buffer.getLine(buffer.baseY + buffer.cursorY)?.translateToString(true) ?? '';
+    return !extraModes.isCursorVisible || isPagerPrompt(cursorLine.trimEnd());
   }
 
   /** Returns the text before the cursor, if none of it is input and nothing follows it. */
@@ -124,8 +125,7 @@ export class PromptTracker {
     }
     const wrappedText = bufferLine.isWrapped ? this.readWrappedText(lineIndex) : '';
     const line = wrappedText + bufferLine.translateToString(false, 0, buffer.cursorX);
-    // In an editor, `# ` is the start of a comment.
-    const isEditorLine = isAlternateScreen && !/[\w❯]/.test(line);
+    const isEditorLine = isAlternateScreen && canBeCommentStart(line);
     const hasInputLeft = this.pendingInput === 'erased' && line !== this.lineBeforeInput;
     return isEditorLine || hasInputLeft || line.length > MAX_PROMPT_LENGTH ? null : line;
   }

@@ -1,4 +1,9 @@
-import { assertCommandIsVisible, encodeExecution, encodeInsertion } from './commandInput';
+import {
+  assertCommandFitsShell,
+  assertCommandIsVisible,
+  encodeExecution,
+  encodeInsertion,
+} from './commandInput';
 
 const PLAIN = { shellName: 'sh', isBracketedPasteOn: false, hasTrustedBracketedPaste: false };
 const BRACKETED = { shellName: 'bash', isBracketedPasteOn: true, hasTrustedBracketedPaste: true };
@@ -13,6 +18,14 @@ test.each(['ls\rpwd', 'ls\x1b[201~', 'ls\x15pwd', 'ls \u202etxt', 'l\u200bs', 'l
 
 test.each(['echo 服务器 🚀', '\ufeffcd /srv\r\n\tls\r\n'])('accepts %j', command => {
   expect(() => assertCommandIsVisible(command)).not.toThrow();
+});
+
+test('refuses a line that a minimal shell would cut short', () => {
+  expect(() => assertCommandFitsShell(`echo ${'é'.repeat(600)}`, PLAIN)).toThrow('1000 bytes');
+});
+
+test('accepts a long line for bash inside tmux', () => {
+  expect(() => assertCommandFitsShell(`echo ${'x'.repeat(5000)}`, INSIDE_TMUX)).not.toThrow();
 });
 
 test('inserts a command without its final line break', () => {

@@ -1,3 +1,4 @@
+import { encodeUtf8 } from '../../utils/bytes';
 import { AppError } from '../../utils/errors/AppError';
 import { removeHiddenCharacters } from '../ai/hiddenCharacters';
 import { quoteShellArgument } from '../remote/shellQuoting';
@@ -10,6 +11,12 @@ const QUOTED_TAB = '\x16\t';
 const QUOTED_TEXT_PATTERN = /\\[^]|'[^']*'|"(?:\\[^]|[^"\\])*"|(?:^|\s)#.*/g;
 const HISTORY_REFERENCE_PATTERN = /![^\s=]|^\^/m;
 const COMMENT_PATTERN = /(^|[\s;])#/;
+
+/** An escaped character, or a `!` that csh expands, which it does even inside single quotes. */
+const CSH_HISTORY_PATTERN = /\\.|!(?![\s=(~])/g;
+
+/** BusyBox silently drops a line's input after about 1 KB, and dash's tty after 4 KB. */
+const MAX_MINIMAL_SHELL_LINE_BYTES = 1000;
 
 export interface CommandContext {
   /** The name of the shell at the prompt, or null if no prompt was recognised. */
@@ -27,10 +34,13 @@ function normalizeCommand(command: string): string {
 }
 
 /**
- * At a prompt, bash and zsh replace `!x` with an earlier command, zsh passes a comment on as
+ * At a prompt, bash, zsh and csh replace `!x` with an earlier command, zsh passes a comment on as
  * arguments, and fish drops tabs. `eval` reads the text as a script does, which is how it was reviewed.
  */
 function preventPromptExpansion(text: string, shellName: string | null): string {
+  if (shellName === 'csh' || shellName === 'tcsh') {
+    return text.replace(CSH_HISTORY_PATTERN, match => (match === '!' ? '\\!' : match));
+  }
   if (shellName === 'fish' && text.includes('\t')) {
     return `eval '${text.replace(/['\\]/g, '\\$&').replace(/\t/g, "'\\t'")}'`;
   }
@@ -51,6 +61,20 @@ export function assertCommandIsVisible(command: string): void {
   const text = normalizeCommand(command);
   if (removeHiddenCharacters(text) !== text) {
     throw new AppError('terminalCommandHidden', 'command has a control or invisible character');
+  }
+}
+
+/** Throws if the shell could cut a line of `command` short, and then execute what is left. */
+export function assertCommandFitsShell(command: string, context: CommandContext): void {
+  const isMinimalShell =
+    /^(da|a)?sh$/.test(context.shellName ?? '') && !context.hasTrustedBracketedPaste;
+  const isTooLong = (line: string): boolean =>
+    encodeUtf8(line).length > MAX_MINIMAL_SHELL_LINE_BYTES;
+  if (isMinimalShell && command.split('\n').some(isTooLong)) {
+    throw new AppError(
+      'terminalCommandTooLong',
+      `command has a line above ${MAX_MINIMAL_SHELL_LINE_BYTES} bytes, and shellName is ${context.shellName}`,
+    );
   }
 }
 

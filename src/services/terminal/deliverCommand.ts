@@ -1,5 +1,10 @@
 import { AppError } from '../../utils/errors/AppError';
-import { assertCommandIsVisible, encodeExecution, encodeInsertion } from './commandInput';
+import {
+  assertCommandFitsShell,
+  assertCommandIsVisible,
+  encodeExecution,
+  encodeInsertion,
+} from './commandInput';
 import { readLogicalLine } from './emulator/bufferText';
 import { assertShellIsOpen } from './ShellChannel';
 import type { TerminalManager } from './TerminalManager';
@@ -57,6 +62,7 @@ function sendCommand(session: TerminalSession, { command, mode }: DeliveryReques
     isBracketedPasteOn: emulator.xterm.modes.bracketedPasteMode,
     hasTrustedBracketedPaste: emulator.hasTrustedBracketedPaste,
   };
+  assertCommandFitsShell(command, context);
   const data =
     mode === 'run' ? encodeExecution(command, context) : encodeInsertion(command, context);
   if (data === null) {

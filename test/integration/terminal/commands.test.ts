@@ -47,6 +47,22 @@ for (const loginShell of ['bash', 'dash', 'zsh', 'fish']) {
   });
 }
 
+describeIfAvailable(['tcsh'], 'at a tcsh prompt', () => {
+  beforeAll(async () => {
+    sshd = await startTerminalSshd({ loginShell: 'tcsh' });
+  });
+  afterAll(() => sshd.stop());
+
+  test('Run expands no history, inside or outside quotes', async () => {
+    const terminal = await openSshdTerminal(sshd);
+
+    await terminal.sendCommand(`echo '!seen' "done!!" a!b > literal; touch written`);
+    await waitUntil(() => sshd.hasFile('written'));
+
+    expect(sshd.readFile('literal')).toBe('!seen done!! a!b\n');
+  });
+});
+
 describe('in a busy terminal', () => {
   let proxy: TcpProxy;
 
