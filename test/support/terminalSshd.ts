@@ -31,6 +31,8 @@ export async function startTerminalSshd({
     ...sshd,
     listTmuxSessions: () =>
       runTmux('rackside', ['list-sessions', '-F', '#{session_name}']).split('\n').filter(Boolean),
+    createTmuxSession: (name: string) =>
+      runTmux('rackside', ['new-session', '-d', '-s', name, 'cat']),
     stopTmux: () =>
       ['rackside', 'default'].forEach(socketName => runTmux(socketName, ['kill-server'])),
     stop() {

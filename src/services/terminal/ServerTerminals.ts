@@ -39,7 +39,9 @@ export class ServerTerminals {
       this.connection = null;
     });
     this.sessions.forEach(session => session.resume(connection));
-    for (const { id, title } of await this.context.tmuxSessions.listRestorableTabs(connection)) {
+    const openTabIds = this.sessions.map(session => session.id);
+    const tabs = await this.context.tmuxSessions.listRestorableTabs(connection, openTabIds);
+    for (const { id, title } of tabs) {
       if (this.connection === connection && !this.findSession(id)) {
         this.addSession({ id, title, isRestored: true });
       }

@@ -1,3 +1,4 @@
+import { TmuxSessions } from '../../../src/services/terminal/tmux/TmuxSessions';
 import { createTestServices, type TestServices } from '../../support/createTestServices';
 import { describeIfAvailable } from '../../support/describeIfAvailable';
 import { startTcpProxy, type TcpProxy } from '../../support/tcpProxy';
@@ -26,7 +27,8 @@ describeIfAvailable(['tmux', 'less', 'vim'], 'with "Keep terminals running"', ()
     previous.services.dispose();
     const { connections, terminals } = await createTestServices(previous.services.platform);
     await connections.connectServer(previous.serverId);
-    return createTerminalDriver((await terminals.ensureTerminal(previous.serverId))!);
+    const driver = createTerminalDriver((await terminals.ensureTerminal(previous.serverId))!);
+    return { ...driver, serverTerminals: terminals.getServerTerminals(previous.serverId) };
   }
 
   async function openScrolledTerminal() {
@@ -61,6 +63,36 @@ describeIfAvailable(['tmux', 'less', 'vim'], 'with "Keep terminals running"', ()
     expect(terminal.readText()).toMatch(/^42$/m);
   });
 
+  test('a session that replaced one lost in a reboot survives a restart of the app', async () => {
+    const previousTerminal = await openTmuxTerminal();
+    proxy.dropConnections();
+    sshd.stopTmux();
+    await previousTerminal.waitForStatus('waiting');
+    await previousTerminal.waitForStatus('running');
+    await previousTerminal.waitForPrompt();
+
+    const terminal = await restartApp(previousTerminal);
+
+    expect(terminal.session.id).toBe(previousTerminal.session.id);
+  });
+
+  test("a restored tab drops its script's title when it starts a plain shell", async () => {
+    const { services, serverId, session } = await openTmuxTerminal();
+    const options = { title: 'postgres', script: 'echo started; read line' };
+    await createTerminalDriver(services.terminals.openTerminal(serverId, options)).waitForText(
+      /started/,
+    );
+    await services.terminals.getServerTerminals(serverId).closeTab(session.id);
+    const terminal = await restartApp({ services, serverId });
+    await terminal.waitForText(/started/);
+    terminal.typeText('\r');
+    await terminal.waitForStatus('ended');
+
+    await terminal.serverTerminals.restartTab(terminal.session.id);
+
+    expect(terminal.session.store.getState().title).toMatch(/^bash/);
+  });
+
   test('closing a tab ends only its own session', async () => {
     const { services, serverId, session } = await openTmuxTerminal();
     const otherTerminal = createTerminalDriver(services.terminals.openTerminal(serverId));
@@ -80,6 +112,31 @@ describeIfAvailable(['tmux', 'less', 'vim'], 'with "Keep terminals running"', ()
     await waitUntil(() => sshd.listTmuxSessions().length === 0);
 
     expect(services.terminals.store.getState().tabsByServerId[serverId]).toEqual([]);
+  });
+
+  test('a login keeps the record of an open tab whose session is not created yet', async () => {
+    const { services, serverId } = await openTmuxTerminal();
+    const connection = await services.connections.connectServer(serverId);
+    const tmuxSessions = new TmuxSessions(services);
+    await tmuxSessions.rememberTab(serverId, 'starting');
+
+    await tmuxSessions.listRestorableTabs(connection, ['starting']);
+    sshd.createTmuxSession('rackside-starting');
+
+    const tabs = await tmuxSessions.listRestorableTabs(connection, []);
+    expect(tabs.map(tab => tab.id)).toContain('starting');
+  });
+
+  test('a login ends a session that appeared after its tab was closed', async () => {
+    const { services, serverId } = await openTmuxTerminal();
+    const connection = await services.connections.connectServer(serverId);
+    const tmuxSessions = new TmuxSessions(services);
+    await tmuxSessions.endSession(serverId, 'closed', connection);
+    sshd.createTmuxSession('rackside-closed');
+
+    await tmuxSessions.listRestorableTabs(connection, []);
+
+    expect(sshd.listTmuxSessions()).not.toContain('rackside-closed');
   });
 
   test('exit ends the terminal and its session', async () => {
@@ -158,6 +215,17 @@ describeIfAvailable(['tmux', 'less', 'vim'], 'with "Keep terminals running"', ()
     await terminal.waitForText(/^~$/m);
 
     expect(await terminal.sendCommand('touch unasked')).toBe(false);
+  });
+
+  test('Run does not ask after less has quit', async () => {
+    const terminal = await openTmuxTerminal();
+    terminal.typeText('seq 200 | less\r');
+    await terminal.waitForText(/^23\n:/m);
+
+    terminal.typeText('q');
+    await terminal.waitForText(/\$$/);
+
+    expect(await terminal.sendCommand('true')).toBe(true);
   });
 
   test('a drag scrolls less', async () => {

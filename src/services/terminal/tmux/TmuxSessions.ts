@@ -10,7 +10,7 @@ const tmuxTabSchema = z.object({
   /** The tab's ID, which also names its session. */
   id: z.string(),
   title: z.string().optional(),
-  /** True if the tab was closed while its server was unreachable. */
+  /** True if the tab was closed and its session may still run. */
   isClosed: z.boolean(),
 });
 type TmuxTab = z.infer<typeof tmuxTabSchema>;
@@ -39,15 +39,19 @@ export class TmuxSessions {
     return this.tabs.saveRecord({ id: tabId, title, isClosed: false }, serverId);
   }
 
-  /** Resolves the tabs whose sessions still run, oldest first. It ends those of closed tabs. */
-  async listRestorableTabs(connection: ServerConnection): Promise<TmuxTab[]> {
+  /**
+   * Resolves the tabs whose sessions still run, oldest first, and ends the sessions of closed tabs.
+   * It skips `openTabIds`, since those tabs can create or end their sessions meanwhile.
+   */
+  async listRestorableTabs(connection: ServerConnection, openTabIds: string[]): Promise<TmuxTab[]> {
     const { items } = await this.tabs.listRecords(connection.serverId);
-    const sessionNames = items.length > 0 ? await this.listSessionNames(connection) : null;
+    const storedTabs = items.filter(tab => !openTabIds.includes(tab.id));
+    const sessionNames = storedTabs.length > 0 ? await this.listSessionNames(connection) : null;
     if (!sessionNames) {
       return [];
     }
     const restorableTabs: TmuxTab[] = [];
-    for (const tab of items) {
+    for (const tab of storedTabs) {
       if (!sessionNames.includes(getTmuxSessionName(tab.id))) {
         await this.tabs.deleteRecord(tab.id);
       } else if (tab.isClosed) {
@@ -76,8 +80,11 @@ export class TmuxSessions {
   }
 
   private async killSession(connection: ServerConnection, tabId: string): Promise<void> {
-    await this.services.remote.runScript(connection, buildKillSessionScript(tabId));
-    await this.tabs.deleteRecord(tabId);
+    const result = await this.services.remote.runScript(connection, buildKillSessionScript(tabId));
+    // The session of a tab that was still starting can appear later, so the next login checks again.
+    if (result.exitCode === 0) {
+      await this.tabs.deleteRecord(tabId);
+    }
   }
 
   /** Resolves null if the server has no usable tmux. */
