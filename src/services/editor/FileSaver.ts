@@ -166,14 +166,7 @@ export class FileSaver {
     location: FileLocation,
   ): Promise<void> {
     if (
-      hasErrorCode(
-        error,
-        'cancelled',
-        'sudoRejected',
-        'sudoUnavailable',
-        'permissionDenied',
-        'fileChangedOnServer',
-      )
+      hasErrorCode(error, 'cancelled', 'sudoRejected', 'sudoUnavailable', 'fileChangedOnServer')
     ) {
       // These failures come before the first byte is written.
       await this.settleUnverifiedSave(serverCopy);

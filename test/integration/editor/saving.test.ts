@@ -1,4 +1,5 @@
 import fs from 'node:fs';
+import { AppError } from '../../../src/utils/errors/AppError';
 import { editFile, saveEdits, saveFileText } from '../../support/editorFiles';
 import { startSshd, type Sshd } from '../../support/sshd';
 import { startTcpProxy } from '../../support/tcpProxy';
@@ -176,5 +177,33 @@ test('saves over SFTP when the shell sees another file at the same path', async 
   await saveFileText(await openSshdFile(sshd, 'notes'), 'new');
 
   expect([sshd.readFile('share/notes'), sshd.readFile('notes')]).toEqual(['new', 'unrelated']);
+  await sshd.stop();
+});
+
+test('shortens a file on an SFTP server that refuses to set a size', async () => {
+  const sshd = await startSshd({ extraConfig: ['ForceCommand internal-sftp -P setstat,fsetstat'] });
+
+  await saveFileText(await openSshdFile(sshd, sshd.writeFile('data.json', '{"a":[1,2,3]}')), '{}');
+
+  expect(sshd.readFile('data.json')).toBe('{}');
+  await sshd.stop();
+});
+
+test('keeps both versions when permission is denied after a partial write', async () => {
+  const sshd = await startSshd({ extraConfig: SFTP_ONLY_CONFIG });
+  const { services, serverId, openFile } = await connectEditor(sshd);
+  const file = await openFile(sshd.writeFile('notes', 'old text'));
+  const sftp = await (await services.connections.connectServer(serverId)).getSftp();
+  jest.spyOn(sftp, 'writeChunk').mockImplementation(async () => {
+    sshd.writeFile('notes', 'ned text');
+    throw new AppError('permissionDenied', 'the server refused the write');
+  });
+
+  await expect(saveFileText(file, 'new text')).rejects.toMatchObject({ code: 'permissionDenied' });
+
+  expect(file.store.getState()).toMatchObject({
+    isServerCopyDamaged: true,
+    unverifiedSave: { previousText: 'old text', newText: 'new text' },
+  });
   await sshd.stop();
 });

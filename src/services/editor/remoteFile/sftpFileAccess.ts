@@ -1,7 +1,7 @@
 import { SFTP_CHUNK_BYTES } from '../../../types/sftp';
 import type { SftpClient, SftpHandle } from '../../../types/sftp';
 import { concatenateBytes } from '../../../utils/bytes';
-import { AppError } from '../../../utils/errors/AppError';
+import { AppError, hasErrorCode } from '../../../utils/errors/AppError';
 import { getFileKind, PERMISSION_BITS } from '../../files/fileMode';
 import { releaseHandle } from '../../files/sftpAccess';
 import { readRemoteRange, writeRemoteRange } from '../../files/sftpStreams';
@@ -56,11 +56,28 @@ export async function readFileWithSftp(sftp: SftpClient, path: string): Promise<
   }
 }
 
-/** Uses the write order of `writeFileWithShell`, which survives a full disk. A disconnect can interrupt it. */
-export async function writeFileWithSftp(
+/** Some restricted servers refuse to set a size. There, only opening with `w` shortens a file. */
+async function shortenFile(
   sftp: SftpClient,
-  { path, bytes, expected, mode }: FileWrite,
+  handle: SftpHandle,
+  { path, bytes }: FileWrite,
 ): Promise<void> {
+  try {
+    await sftp.truncateFile(handle, bytes.length);
+  } catch (error) {
+    if (!hasErrorCode(error, 'permissionDenied', 'sftpUnsupported')) {
+      throw error;
+    }
+    const emptyFileHandle = await sftp.openFile(path, 'w');
+    await writeRemoteRange(sftp, emptyFileHandle, 0, bytes).finally(() =>
+      sftp.closeHandle(emptyFileHandle),
+    );
+  }
+}
+
+/** Uses the write order of `writeFileWithShell`, which survives a full disk. A disconnect can interrupt it. */
+export async function writeFileWithSftp(sftp: SftpClient, write: FileWrite): Promise<void> {
+  const { path, bytes, expected, mode } = write;
   const oldSize = expected?.size ?? 0;
   const handle = expected ? await sftp.openFile(path, 'r+') : await sftp.openFile(path, 'wx', mode);
   try {
@@ -72,7 +89,7 @@ export async function writeFileWithSftp(
     }
     await writeRemoteRange(sftp, handle, 0, bytes.subarray(0, oldSize));
     if (bytes.length < oldSize) {
-      await sftp.truncateFile(handle, bytes.length);
+      await shortenFile(sftp, handle, write);
     }
   } finally {
     await sftp.closeHandle(handle);

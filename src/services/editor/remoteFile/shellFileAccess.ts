@@ -98,7 +98,8 @@ esac`;
  *
  * The content is staged in a variable, so no temporary file exists and a full disk can still take a
  * shorter file. The extra bytes are appended first: if the disk is full, that step fails and is
- * undone before an old byte is overwritten.
+ * undone before an old byte is overwritten. Overwriting can still fail, on a full copy-on-write file
+ * system or at the account's file size limit, and then the old content is written back.
  */
 function buildWriteScript(write: FileWrite): string {
   const oldSize = write.expected?.size ?? 0;
@@ -108,18 +109,21 @@ file=${quoteShellArgument(write.path)}
 content=$(cat; echo .)
 content=\${content%.}
 print_content() { printf %s "$content"; }
+overwrite_file() { dd of="$file" bs=65536 conv=notrunc; }
 truncate_file() { dd if=/dev/null of="$file" bs=1 seek="$1"; }
 # Proves that this shell and each program below pass the content through whole.
 [ $(print_content | tail -c +1 | dd bs=65536 2>/dev/null | wc -c) -eq ${newSize} ] || exit ${EXIT_UNSUPPORTED}
 ${buildPrecondition(write)}
 # Writes nothing, and fails if the file is read-only or append-only.
 dd if=/dev/null of="$file" conv=notrunc || exit 1
+old_content=$(cat <"$file"; echo .)
 if ! print_content | tail -c +${oldSize + 1} >>"$file"; then
   truncate_file ${oldSize}
   exit 1
 fi
 # dd fails if it cannot print its statistics, as after a disconnect, so they go to a variable.
-report=$({ print_content | dd of="$file" bs=65536 conv=notrunc && truncate_file ${newSize}; } 2>&1) && exit
+report=$({ print_content | overwrite_file && truncate_file ${newSize}; } 2>&1) && exit
+{ truncate_file ${oldSize}; printf %s "\${old_content%.}" | overwrite_file; } 2>/dev/null
 echo "$report" >&2
 exit 1`;
 }
