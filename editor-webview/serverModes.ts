@@ -5,9 +5,14 @@ import { simpleMode } from '@codemirror/legacy-modes/mode/simple-mode';
 
 const VARIABLE_TOKEN = 'variableName.special';
 
+/** `simpleMode` splits a string token at its dot, and leaves a function's result whole. */
+function getVariableToken(): string {
+  return VARIABLE_TOKEN;
+}
+
 const COMMENT = { regex: /#.*/, token: 'comment' };
 const STRING = { regex: /"(?:[^\\"]|\\.)*"|'[^']*'/, token: 'string' };
-const VARIABLE = { regex: /\$(?:\w+|\{[^}]*\}|\([\w.-]+\)|[@<^*?])/, token: VARIABLE_TOKEN };
+const VARIABLE = { regex: /\$(?:\w+|\{[^}]*\}|\([\w.-]+\)|[@<^*?])/, token: getVariableToken };
 const NUMBER = { regex: /\d[\d.:/]*[a-z%]{0,3}(?![\w./-])/i, token: 'number' };
 const CONSTANT = {
   regex: /(?:on|off|yes|no|true|false|null|auto|none)(?![\w./-])/i,
@@ -96,7 +101,7 @@ export const batchMode = simpleMode({
       regex: /(?:call|do|echo|else|endlocal|exist|exit|for|goto|if|in|not|set|setlocal)\b/i,
       token: 'keyword',
     },
-    { regex: /%\w+%|!\w+!|%[%~]?\w+/, token: VARIABLE_TOKEN },
+    { regex: /%\w+%|!\w+!|%[%~]?\w+/, token: getVariableToken },
     { regex: /"[^"]*"/, token: 'string' },
     NUMBER,
     WORD,
