@@ -135,6 +135,21 @@ test.each(['site', 'site/assets', 'shortcut'])('site cannot move into %s', async
   await expect(move).rejects.toMatchObject({ code: 'moveIntoItself' });
 });
 
+test('a move includes a symlink that the destination is reached through', async () => {
+  session.writeFile('notes');
+  session.sshd.createDirectory(session.getPath('release'));
+  session.createSymlink('current', 'release');
+  session.createSymlink('live', 'current');
+
+  await moveEntries(
+    session.sftp,
+    await session.findEntries('current', 'notes'),
+    session.getPath('live'),
+  );
+
+  expect(session.listNames('release')).toEqual(['current', 'notes']);
+});
+
 describe('permissions', () => {
   test('adding one bit keeps the other bits of each file', async () => {
     session.writeFile('private', '', 0o600);

@@ -61,7 +61,7 @@ export async function moveEntries(
   entries: readonly FileEntry[],
   directory: string,
 ): Promise<void> {
-  // Real paths are compared, because `directory` may lead into an entry through a symlink.
+  // `directory` may contain a symlink that leads into an entry, or that is itself being moved.
   const realDirectory = await sftp.resolvePath(directory);
   await runInParallel(entries, async ({ kind, name, path }) => {
     if (kind === 'directory' && isWithinDirectory(realDirectory, await sftp.resolvePath(path))) {
@@ -71,7 +71,7 @@ export async function moveEntries(
   });
   try {
     await runInParallel(entries, ({ name, path }) =>
-      sftp.renamePath(path, joinPath(directory, name)),
+      sftp.renamePath(path, joinPath(realDirectory, name)),
     );
   } catch (error) {
     throw hasErrorCode(error, 'sftpFailure')
