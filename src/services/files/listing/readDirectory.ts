@@ -35,11 +35,15 @@ export async function readDirectory(
   );
   try {
     let entries: SftpEntry[] | null;
+    let replyCount = 0;
     do {
-      while (!pipeline.isFull) {
+      // A directory that ends within the first reads must not wait a round trip for later ones.
+      const needsMoreReads = replyCount === 0 || replyCount >= INITIAL_READS_IN_FLIGHT;
+      while (needsMoreReads && !pipeline.isFull) {
         pipeline.addRequest(sftp.readDirectory(handle));
       }
       entries = await pipeline.takeResult();
+      replyCount += 1;
       emitEntries(entries);
     } while (entries);
     // A server that runs requests in parallel can put entries in a reply after the end marker.
