@@ -3,8 +3,16 @@
  * one TCP connection. The window stops growing when they add this much latency.
  */
 const MAX_QUEUEING_DELAY_MS = 400;
+/** The window jumps only as far as keeps the latency below this, even with no bandwidth to spare. */
+const FAST_GROWTH_LATENCY_MS = 300;
 /** With fewer, the link would idle between a reply and the next request. */
 const MIN_WINDOW_SIZE = 2;
+
+/** Added for each reply, this multiplies the window by `growthFactor` in one round trip. */
+function getWindowIncrement(latencyMs: number): number {
+  const growthFactor = Math.max(2, Math.floor(FAST_GROWTH_LATENCY_MS / Math.max(1, latencyMs)));
+  return growthFactor - 1;
+}
 
 /** Keeps overlapping requests in order, and adapts their number to the speed of the link. */
 export class RequestPipeline<Result> {
@@ -50,6 +58,6 @@ export class RequestPipeline<Result> {
     this.windowSize =
       latencyMs - this.minLatencyMs > MAX_QUEUEING_DELAY_MS
         ? Math.max(MIN_WINDOW_SIZE, this.windowSize - 1)
-        : Math.min(this.maxWindowSize, this.windowSize + 1);
+        : Math.min(this.maxWindowSize, this.windowSize + getWindowIncrement(latencyMs));
   }
 }

@@ -69,6 +69,21 @@ test('on a 2 Mbit/s link, the writes in flight stay near one second of traffic',
   expect(Math.max(...delaysMs)).toBeLessThanOrEqual(1500);
 });
 
+test('on a fast link, two round trips carry over 1.5 MB', async () => {
+  jest.useFakeTimers();
+  const roundTripMs = 40;
+  let sentBytes = 0;
+  const writeChunk = (_: number, position: number, bytes: Uint8Array) => {
+    sentBytes = position + bytes.length;
+    return new Promise<void>(resolve => setTimeout(resolve, roundTripMs));
+  };
+
+  writeRemoteRange(createSftp({ writeChunk }), 1, 0, new Uint8Array(10 * MEGABYTE));
+  await jest.advanceTimersByTimeAsync(roundTripMs);
+
+  expect(sentBytes).toBeGreaterThan(1.5 * MEGABYTE);
+});
+
 test('a failed write rejects only after the other writes have ended', async () => {
   let pendingCount = 0;
   const writeChunk = async (_: number, position: number) => {

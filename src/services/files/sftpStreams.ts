@@ -4,8 +4,10 @@ import { RequestPipeline } from './RequestPipeline';
 
 /** 256 KB, which a 2 Mbit/s link clears in a second. */
 const INITIAL_CHUNKS_IN_FLIGHT = 8;
-/** 8 MB: half of the SFTP channel's window, and the bound on a transfer's memory. */
-const MAX_CHUNKS_IN_FLIGHT = 256;
+/** 8 MB: half of the SFTP channel's window, which also bounds a transfer's memory. */
+const MAX_READS_IN_FLIGHT = 256;
+/** 4 MB: twice OpenSSH's channel window. More would only wait in the app's own memory. */
+const MAX_WRITES_IN_FLIGHT = 128;
 /** Leaves room for the request's header, so that a write is one 32 KB SSH packet instead of two. */
 const WRITE_CHUNK_BYTES = SFTP_CHUNK_BYTES - 512;
 
@@ -37,7 +39,7 @@ export async function readRemoteChunks(
   { handle, start, end }: RemoteRange,
   onChunk: (bytes: Uint8Array) => Promise<void> | void,
 ): Promise<void> {
-  const pipeline = new RequestPipeline<Uint8Array>(INITIAL_CHUNKS_IN_FLIGHT, MAX_CHUNKS_IN_FLIGHT);
+  const pipeline = new RequestPipeline<Uint8Array>(INITIAL_CHUNKS_IN_FLIGHT, MAX_READS_IN_FLIGHT);
   let position = start;
   while (position < end || !pipeline.isEmpty) {
     if (position < end && !pipeline.isFull) {
@@ -69,8 +71,8 @@ export async function readRemoteRange(
 }
 
 interface ChunkSource {
-  /** Resolves one or more bytes from `position` on, and none past the end of the range. */
-  readBlock(position: number): Promise<Uint8Array> | Uint8Array;
+  /** Resolves one or more bytes, and none past the end of the range. */
+  readNextBlock(): Promise<Uint8Array> | Uint8Array;
   /** The server has written every byte before `position`. Throwing stops the write. */
   onAcknowledged?(position: number): void;
 }
@@ -81,13 +83,13 @@ export async function writeRemoteChunks(
   { handle, start, end }: RemoteRange,
   source: ChunkSource,
 ): Promise<void> {
-  const pipeline = new RequestPipeline<number>(INITIAL_CHUNKS_IN_FLIGHT, MAX_CHUNKS_IN_FLIGHT);
+  const pipeline = new RequestPipeline<number>(INITIAL_CHUNKS_IN_FLIGHT, MAX_WRITES_IN_FLIGHT);
   let position = start;
   let block: Uint8Array = new Uint8Array();
   try {
     while (position < end || !pipeline.isEmpty) {
       if (position < end && !pipeline.isFull) {
-        block = block.length > 0 ? block : await source.readBlock(position);
+        block = block.length > 0 ? block : await source.readNextBlock();
         const chunk = block.subarray(0, WRITE_CHUNK_BYTES);
         const chunkEnd = position + chunk.length;
         pipeline.addRequest(sftp.writeChunk(handle, position, chunk).then(() => chunkEnd));
@@ -111,5 +113,5 @@ export function writeRemoteRange(
   bytes: Uint8Array,
 ): Promise<void> {
   const range = { handle, start: position, end: position + bytes.length };
-  return writeRemoteChunks(sftp, range, { readBlock: () => bytes });
+  return writeRemoteChunks(sftp, range, { readNextBlock: () => bytes });
 }

@@ -5,14 +5,14 @@ import {
   type SftpClient,
   type SftpHandle,
 } from '../../../types/sftp';
-import { concatenateBytes } from '../../../utils/bytes';
 import { AppError } from '../../../utils/errors/AppError';
 import { isKernelPath } from '../../editor/remoteFile/kernelFiles';
 import { assertNotAborted } from '../concurrency';
 import { getFileKind } from '../fileMode';
 import { releaseHandle } from '../sftpAccess';
 import { readRemoteChunks } from '../sftpStreams';
-import { DEVICE_BLOCK_BYTES, hasSameTail } from './deviceBlocks';
+import { BlockWriter } from './BlockWriter';
+import { hasSameTail } from './deviceBlocks';
 
 /** Copies one regular file to `localPath`. After a failure, `copyToDevice` resumes if the source is unchanged. */
 export class FileDownload {
@@ -43,11 +43,11 @@ export class FileDownload {
         await this.restartFile(attributes);
       }
       await this.appendRemainder(sftp, handle, signal);
+      if (this.receivedBytes < this.size || (await this.wasRewritten(sftp, handle))) {
+        throw new AppError('transferSourceChanged', `path ${realPath} changed during its download`);
+      }
     } finally {
       releaseHandle(sftp, handle);
-    }
-    if (this.receivedBytes < this.size || (await this.wasRewritten(sftp))) {
-      throw new AppError('transferSourceChanged', `path ${realPath} changed during its download`);
     }
   }
 
@@ -61,7 +61,7 @@ export class FileDownload {
       source.size === this.size &&
       source.modifiedAtSec === this.modifiedAtSec &&
       (await deviceFiles.getInfo(localPath))?.size === receivedBytes &&
-      hasSameTail({ sftp, handle }, { deviceFiles, path: localPath }, receivedBytes)
+      this.matchesSource(sftp, handle, receivedBytes)
     );
   }
 
@@ -77,29 +77,29 @@ export class FileDownload {
     handle: SftpHandle,
     signal: AbortSignal,
   ): Promise<void> {
-    const chunks: Uint8Array[] = [];
-    const flushChunks = async (): Promise<void> => {
-      if (chunks.length > 0) {
-        await this.deviceFiles.appendChunk(this.localPath, concatenateBytes(chunks.splice(0)));
-      }
-    };
-    await readRemoteChunks(
-      sftp,
-      { handle, start: this.receivedBytes, end: this.size },
-      async bytes => {
-        assertNotAborted(signal);
-        chunks.push(bytes);
-        this.receivedBytes += bytes.length;
-        if (chunks.length * SFTP_CHUNK_BYTES >= DEVICE_BLOCK_BYTES) {
-          await flushChunks();
-        }
-      },
-    ).finally(flushChunks);
+    const writer = new BlockWriter(this.deviceFiles, this.localPath);
+    await readRemoteChunks(sftp, { handle, start: this.receivedBytes, end: this.size }, bytes => {
+      assertNotAborted(signal);
+      this.receivedBytes += bytes.length;
+      return writer.writeChunk(bytes);
+    }).finally(() => writer.flushChunks());
   }
 
-  /** A file that only grew, as a log does, counts as unchanged: the copy ends at its earlier size. */
-  private async wasRewritten(sftp: SftpClient): Promise<boolean> {
+  /**
+   * A file that only grew, as a log does, counts as unchanged: the copy ends at its earlier size. A
+   * larger file whose first chunk differs from the copy has been rewritten instead.
+   */
+  private async wasRewritten(sftp: SftpClient, handle: SftpHandle): Promise<boolean> {
     const { size, modifiedAtSec } = await sftp.getAttributes(this.remotePath);
-    return size < this.size || (size === this.size && modifiedAtSec !== this.modifiedAtSec);
+    if (size > this.size) {
+      return !(await this.matchesSource(sftp, handle, Math.min(this.size, SFTP_CHUNK_BYTES)));
+    }
+    return size < this.size || modifiedAtSec !== this.modifiedAtSec;
+  }
+
+  /** Compares the chunk that ends at `position`. */
+  private matchesSource(sftp: SftpClient, handle: SftpHandle, position: number): Promise<boolean> {
+    const { deviceFiles, localPath } = this;
+    return hasSameTail({ sftp, handle }, { deviceFiles, path: localPath }, position);
   }
 }

@@ -14,7 +14,7 @@ import {
   type TransferStatus,
 } from './types';
 
-/** More would only share the same bandwidth, and each holds up to 8 MB. */
+/** More would only share the same bandwidth, and each holds up to 16 MB. */
 const MAX_LARGE_TRANSFERS = 2;
 /** The store changes this often while transfers run, however many they are. */
 const PUBLISH_INTERVAL_MS = 250;

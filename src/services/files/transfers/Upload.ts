@@ -6,6 +6,7 @@ import { assertNotAborted } from '../concurrency';
 import { joinPath } from '../remotePath';
 import { hasRemotePath, ignoreMissingFile, releaseHandle } from '../sftpAccess';
 import { writeRemoteChunks } from '../sftpStreams';
+import { BlockReader } from './BlockReader';
 import { DEVICE_BLOCK_BYTES, hasSameTail } from './deviceBlocks';
 import type { TransferAttempt, TransferJob, TransferProgress, TransferResult } from './types';
 import {
@@ -51,8 +52,13 @@ export class Upload implements TransferJob {
   async runAttempt(attempt: TransferAttempt): Promise<TransferResult> {
     let target = await this.findCompletedRename(attempt.sftp);
     if (!target) {
-      await this.writePartialFile(attempt);
-      target = await this.renamePartialFile(attempt);
+      const handle = await this.writePartialFile(attempt);
+      // The directory may have changed during the upload. Both requests share one round trip.
+      const [, currentTarget] = await Promise.all([
+        attempt.sftp.closeHandle(handle),
+        this.findTarget(attempt),
+      ]);
+      target = await this.renamePartialFile(attempt, currentTarget);
     }
     this.renameTarget = null;
     this.mayHavePartialFile = false;
@@ -97,27 +103,35 @@ export class Upload implements TransferJob {
     return isUploadedFile ? target : null;
   }
 
-  private async writePartialFile(attempt: TransferAttempt): Promise<void> {
+  private findTarget(attempt: TransferAttempt): Promise<UploadTarget> {
+    return findUploadTarget(attempt, this.directory, this.file.name);
+  }
+
+  /** Resolves the handle of the complete file, which the caller closes. */
+  private async writePartialFile(attempt: TransferAttempt): Promise<SftpHandle> {
     const { sftp, signal } = attempt;
-    const { replacedFile } = await findUploadTarget(attempt, this.directory, this.file.name);
+    const { replacedFile } = await this.findTarget(attempt);
     await this.assertSourceUnchanged();
     const handle =
       (await this.reopenPartialFile(sftp)) ??
       (await this.createPartialFile(sftp, replacedFile ? PRIVATE_MODE : undefined));
+    const reader = new BlockReader(this.platform.deviceFiles, this.file, this.acknowledgedBytes);
     try {
       await writeRemoteChunks(
         sftp,
         { handle, start: this.acknowledgedBytes, end: this.file.size },
         {
-          readBlock: position => this.readBlock(position),
+          readNextBlock: () => reader.readNextBlock(),
           onAcknowledged: position => {
             this.acknowledgedBytes = position;
             assertNotAborted(signal);
           },
         },
       );
-    } finally {
+      return handle;
+    } catch (error) {
       await sftp.closeHandle(handle);
+      throw error;
     }
   }
 
@@ -140,10 +154,12 @@ export class Upload implements TransferJob {
     return sftp.openFile(this.partialPath, 'wx', mode);
   }
 
-  /** Looks for the target again, because the directory may have changed during the upload. */
-  private async renamePartialFile(attempt: TransferAttempt): Promise<UploadTarget> {
+  /** Resolves `target`, or the one that replaced it because its name was taken meanwhile. */
+  private async renamePartialFile(
+    attempt: TransferAttempt,
+    target: UploadTarget,
+  ): Promise<UploadTarget> {
     const { sftp, signal } = attempt;
-    const target = await findUploadTarget(attempt, this.directory, this.file.name);
     if (target.replacedFile) {
       await copyOwnerAndMode(sftp, this.partialPath, target.replacedFile);
     }
@@ -162,7 +178,7 @@ export class Upload implements TransferJob {
       if (!wasNameTaken) {
         throw error;
       }
-      return this.renamePartialFile(attempt);
+      return this.renamePartialFile(attempt, await this.findTarget(attempt));
     }
   }
 
@@ -184,14 +200,5 @@ export class Upload implements TransferJob {
         `expected size ${this.file.size}, found ${info?.size}`,
       );
     }
-  }
-
-  private async readBlock(position: number): Promise<Uint8Array> {
-    const length = Math.min(DEVICE_BLOCK_BYTES, this.file.size - position);
-    const block = await this.platform.deviceFiles.readChunk(this.file.path, position, length);
-    if (block.length === 0) {
-      throw new AppError('uploadSourceMissing', `the source ends at position ${position}`);
-    }
-    return block;
   }
 }

@@ -2,7 +2,7 @@ import type { DeviceFiles } from '../../../types/deviceFiles';
 import { SFTP_CHUNK_BYTES, type SftpClient, type SftpHandle } from '../../../types/sftp';
 import { readRemoteRange } from '../sftpStreams';
 
-/** Each device read or append reopens the file and crosses to native code, so it moves this much. */
+/** Each device read reopens the file and crosses to native code, so it moves this much. */
 export const DEVICE_BLOCK_BYTES = 1024 * 1024;
 
 /**
