@@ -24,6 +24,10 @@ test('no name from a server leads outside the download directory', () => {
   );
 });
 
+test('a local name keeps the value of a byte that is not UTF-8', () => {
+  expect(createLocalName('caf\udce9.txt')).toBe('caf%E9.txt');
+});
+
 test('a long local name is cut to 255 bytes and keeps its extension', () => {
   expect(createLocalName(`${'é'.repeat(200)}.tar.gz`)).toBe(`${'é'.repeat(124)}.tar.gz`);
 });

@@ -18,15 +18,20 @@ function replaceUnprintable(name: string, getReplacement: (character: string) =>
   ).join('');
 }
 
-function escapeCharacter(character: string): string {
-  const escapeByte = (byte: number): string =>
-    `\\x${byte.toString(16).toUpperCase().padStart(2, '0')}`;
-  return CHARACTER_ESCAPES[character] ?? Array.from(encodePath(character), escapeByte).join('');
+/** Returns each byte of `character` as `prefix` and two hex digits. */
+function escapeBytes(character: string, prefix: string): string {
+  return Array.from(
+    encodePath(character),
+    byte => prefix + byte.toString(16).toUpperCase().padStart(2, '0'),
+  ).join('');
 }
 
 /** Returns `name` for display, with escapes such as `\n` and `\xE9` for what cannot be printed. */
 export function formatFileName(name: string): string {
-  return replaceUnprintable(name, escapeCharacter);
+  return replaceUnprintable(
+    name,
+    character => CHARACTER_ESCAPES[character] ?? escapeBytes(character, '\\x'),
+  );
 }
 
 /** Returns `path` for display. To copy it, use `formatRemotePath`, which escapes nothing. */
@@ -75,6 +80,10 @@ export async function findFreeName(
 
 /** Returns one valid path component on the device for any name that a server sends. */
 export function createLocalName(remoteName: string): string {
-  const name = replaceUnprintable(remoteName, () => '_').replace(/[/\\:]/g, '_');
+  // Escapes keep names in a legacy encoding distinct, where every byte can be unprintable.
+  const name = replaceUnprintable(remoteName, character => escapeBytes(character, '%')).replace(
+    /[/\\:]/g,
+    '_',
+  );
   return /^\.{0,2}$/.test(name) ? `_${name}` : buildName(name, '');
 }

@@ -41,10 +41,10 @@ test.each([0, 1, 32 * 1024, MEGABYTE + 1])('downloads %d bytes', async size => {
   expect(session.readDownload('file').equals(content)).toBe(true);
 });
 
-test('a dot file gets a name that the Files app shows', async () => {
-  await downloadPath(session.writeFile('.env'));
+test.each(['.env', 'Inbox'])('%s gets a name that the Files app shows', async name => {
+  await downloadPath(session.writeFile(name));
 
-  expect(session.listDownloads()).toEqual(['_.env']);
+  expect(session.listDownloads()).toEqual([`_${name}`]);
 });
 
 test.each<[ConflictChoice, string[]]>([
@@ -81,6 +81,27 @@ test('a file that is truncated midway fails', async () => {
     code: 'transferSourceChanged',
   });
   expect(session.listDownloads()).toEqual([]);
+});
+
+test('a file that is rewritten midway with larger content fails', async () => {
+  const path = session.writeFile('dump', LARGE_CONTENT);
+  changeSourceMidway(() => fs.writeFileSync(path, randomBytes(7 * MEGABYTE), { flag: 'r+' }));
+
+  await session.startDownload(path);
+
+  expect((await session.waitForTransfer('failed')).error).toMatchObject({
+    code: 'transferSourceChanged',
+  });
+});
+
+test('a retry after a failed device write leaves no gap', async () => {
+  jest.spyOn(session.deviceFiles, 'appendChunk').mockRejectedValueOnce(new Error('disk full'));
+  await session.startDownload(session.writeFile('backup', LARGE_CONTENT));
+
+  session.files.transfers.retryTransfers([(await session.waitForTransfer('failed')).id]);
+  await session.waitForTransfer('completed');
+
+  expect(session.readDownload('backup').equals(LARGE_CONTENT)).toBe(true);
 });
 
 test('a log that grows midway arrives as it was at the start', async () => {
@@ -170,7 +191,7 @@ describe('a directory', () => {
   });
 
   test('loses no file with an awkward or colliding name', async () => {
-    const names = [...AWKWARD_NAMES, 'line_break', 'README', 'readme'];
+    const names = [...AWKWARD_NAMES, 'line%0Abreak', 'back_slash', 'README', 'readme'];
     names.forEach(name => session.writeFile(`site/${name}`, name));
 
     await downloadPath(session.getPath('site'));

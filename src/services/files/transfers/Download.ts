@@ -82,8 +82,8 @@ export class Download implements TransferJob {
   }: TransferAttempt): Promise<{ path: string; isReplacement: boolean }> {
     const { deviceFiles } = this;
     const getPath = (name: string): string => joinPath(deviceFiles.downloadDirectory, name);
-    // The Files app never shows a name that starts with a dot.
-    const name = createLocalName(this.entry.name.replace(/^\./, '_.'));
+    // The Files app never shows a name that starts with a dot, and iOS reserves Documents/Inbox.
+    const name = createLocalName(this.entry.name.replace(/^\.|^Inbox$/, '_$&'));
     if (conflictChoice === 'keepBoth') {
       const freeName = await findFreeName(
         name,
