@@ -45,6 +45,18 @@ test('shows the first rows before the listing ends', async () => {
   });
 });
 
+test('lists 50,000 entries in natural order', async () => {
+  const names = Array.from({ length: 50_000 }, (_, index) => `job-${index}`);
+  const replies = Array.from({ length: 500 }, (_, index) =>
+    names.slice(index * 100, (index + 1) * 100),
+  );
+  const { browser, listPaths } = createBrowser(replies.reverse());
+
+  await browser.openDirectory('/spool');
+
+  expect(listPaths()).toEqual(names.map(name => `/spool/${name}`));
+});
+
 test('drops the old rows as soon as another directory opens', async () => {
   const { browser, listPaths } = createBrowser([['old']], [createDelayedReply().reply]);
   await browser.openDirectory('/first');
