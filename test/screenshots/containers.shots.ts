@@ -1,4 +1,5 @@
 import fs from 'node:fs';
+import { DEMO_PASSWORD } from '../../dev/demoServer/demoHosts';
 import { agreeToSend } from '../e2e/support/ai';
 import { openContainerSheet, openDemoContainers } from '../e2e/support/containers';
 import { expect, test } from '../e2e/support/fixtures';
@@ -16,6 +17,7 @@ case $1 in
   --version) echo 'Docker version 20.10.24' ;;
   ps) head -n 3 ~/list.jsonl ;;
   pause) sleep 900 ;;
+  stats) exit 1 ;;
 esac
 `;
 
@@ -118,6 +120,14 @@ for (const [hostName, expectedText] of Object.entries(EXPECTED_TEXTS_BY_HOST)) {
     await captureWithText(app, expectedText, hostName);
   });
 }
+
+test('refused sudo', async ({ app }) => {
+  await openDemoContainers(app, 'no-sudo');
+  await app.tapButton('Use sudo');
+  await app.fillField('Password', DEMO_PASSWORD);
+  await app.tapButton('Continue');
+  await captureWithText(app, 'Can’t use sudo', 'sudo-refused');
+});
 
 test('state of a Windows server', async ({ app }) => {
   await openDemoContainers(app, 'win-files', { osFamily: 'windows' });

@@ -4,7 +4,10 @@ import { expect, test } from '../e2e/support/fixtures';
 import { buildScheduleRecord, getChart, waitUntilLive } from '../e2e/support/metrics';
 import type { PreviewApp } from '../e2e/support/PreviewApp';
 import { searchServers } from '../e2e/support/servers';
+import { buildSshdRecords } from '../e2e/support/sshdRecords';
 import { buildLaterWindow } from '../support/metrics';
+import { createSshAccount } from '../support/sshAccount';
+import { startSshd } from '../support/sshd';
 import { captureScreen } from './captureScreen';
 
 async function openMetrics(app: PreviewApp, serverName: string) {
@@ -84,4 +87,22 @@ test('limited and failed servers', async ({ app }) => {
   await captureScreen(app, 'metrics-offline');
   await app.tapButton('Show saved samples');
   await captureScreen(app, 'metrics-saved-samples');
+});
+
+test('missing sources and a lost connection', async ({ app }) => {
+  const account = createSshAccount();
+  // The disk chart needs df, and the process list needs sed.
+  ['df', 'sed'].forEach(name => account.writeFile(`bin/${name}`, '#!/bin/sh\nexit 1\n', 0o755));
+  const sessionEnvironment = { PATH: `${account.homeDirectory}/bin:/usr/bin:/bin` };
+  const sshd = await startSshd({ account, sessionEnvironment });
+  await app.launch({ scenario: 'fresh', records: buildSshdRecords(sshd) });
+  await app.openServer('local', 'Metrics');
+  await app.page.getByText('isn’t reporting this').scrollIntoViewIfNeeded();
+  await captureScreen(app, 'metrics-unavailable');
+  await app.tapButton('Show top processes');
+  await app.page.getByRole('alert').scrollIntoViewIfNeeded();
+  await captureScreen(app, 'metrics-processes-failed');
+  await sshd.stop();
+  await app.page.getByText('Paused', { exact: true }).scrollIntoViewIfNeeded();
+  await captureScreen(app, 'metrics-connection-lost');
 });

@@ -66,6 +66,19 @@ test('counts the secrets that it removed from the report', async () => {
   expect(JSON.stringify(sentRequest)).not.toContain('example-pass');
 });
 
+test('a stop after the last probe sends nothing', async () => {
+  const { diagnosis } = await setUpDiagnosis('web-01');
+  diagnosis.store.subscribe(({ results }) => {
+    if (results.every(({ status }) => status === 'done')) {
+      diagnosis.stopProbes();
+    }
+  });
+
+  await diagnosis.runDiagnosis(AGREEING_PROMPTS);
+
+  expect(diagnosis.session.store.getState().sentRequest).toBeNull();
+});
+
 test('a journal that silently hides entries counts as denied', async () => {
   const { diagnosis } = await setUpDiagnosis('sudo-password');
 
