@@ -124,7 +124,7 @@ test('destructive batch with long names', async ({ app, page }) => {
   await captureScreen(app, 'snippets-rerun');
 });
 
-test('terminal panel', async ({ app }) => {
+test('terminal panel', async ({ app, page }) => {
   await app.launch();
   await app.openServer('web-01');
   await waitForShellPrompt(app);
@@ -133,6 +133,7 @@ test('terminal panel', async ({ app }) => {
   await app.tapButton('Back up orders database');
   await captureScreen(app, 'snippets-terminal-variables');
   await app.tapButton('Review');
+  await expect(page.getByRole('button', { name: 'Run', exact: true })).toBeEnabled();
   await captureScreen(app, 'snippets-terminal-review');
   await app.tapButton('Run');
   await waitForTerminalText(app, /-rw-/);

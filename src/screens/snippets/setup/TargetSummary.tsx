@@ -22,7 +22,7 @@ export function TargetSummary({
   return (
     <Section
       title={`Runs on ${formatCount(servers.length, 'server')}`}
-      footer={`Up to ${MAX_CONCURRENT_SERVERS} servers at a time. A snippet is stopped after ${formatDuration(ITEM_TIMEOUT_MS)}.`}
+      footer={`Up to ${MAX_CONCURRENT_SERVERS} servers at a time, and ${formatDuration(ITEM_TIMEOUT_MS)} per snippet.`}
       isForm
     >
       <Row gap={6} style={styles.names}>
