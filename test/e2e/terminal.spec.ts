@@ -57,7 +57,7 @@ test('a drag scrolls back, and the button returns to the end', async ({ app }) =
 
   await app.dragFinger(center, { x: center.x, y: center.y + 200 });
   await expect.poll(() => readTerminalText(app)).not.toMatch(/^5000$/m);
-  // Chromium can discard a tap that follows a fling.
+  // Chromium sends no `click` event for a tap during its own fling, so this uses the mouse.
   await app.getButton('Jump to end').click();
 
   await waitForTerminalText(app, /^5000$/m);
