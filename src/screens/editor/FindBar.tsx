@@ -11,6 +11,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText, AppTextInput, Button, Fill, Icon, IconButton, Row } from '../../components/ui';
 import type { AppTextInputProps } from '../../components/ui/AppTextInput';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLayout } from '../../hooks/useLayout';
 import { createThemedStyles, radius, spacing, TOUCH_TARGET } from '../../theme';
 import type { SearchOptions, SearchResult } from '../../types/editorProtocol';
@@ -28,6 +29,19 @@ function describeResult({
   }
   const total = `${matchCount.toLocaleString('en')}${hasMoreMatches ? '+' : ''}`;
   return matchNumber > 0 ? `${matchNumber.toLocaleString('en')} of ${total}` : `${total} found`;
+}
+
+function MatchCount({ result }: { result: SearchResult }): ReactNode {
+  const text = describeResult(result);
+  useAnnouncement(text);
+  return (
+    <AppText
+      variant="detail"
+      color={result.matchCount === 0 ? 'statusError' : 'foregroundTertiary'}
+    >
+      {text}
+    </AppText>
+  );
 }
 
 interface FindFieldProps extends AppTextInputProps {
@@ -125,15 +139,7 @@ export function FindBar({ controls, search, canReplace }: Props): ReactNode {
           onChangeText={query => updateSearch({ query })}
           onSubmitEditing={() => page.runCommand('findNext')}
         >
-          {result && (
-            <AppText
-              aria-live="polite"
-              variant="detail"
-              color={hasNoMatch ? 'statusError' : 'foregroundTertiary'}
-            >
-              {describeResult(result)}
-            </AppText>
-          )}
+          {result && <MatchCount result={result} />}
         </FindField>
         {!isCompact && stepButtons}
         {!isCompact && optionButtons}
