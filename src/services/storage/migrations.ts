@@ -38,8 +38,6 @@ const MIGRATIONS: string[][] = [
       netTxBps INTEGER,
       PRIMARY KEY (serverId, sampledAt)
     ) WITHOUT ROWID`,
-  ],
-  [
     `CREATE TABLE fallbackRecords (
       id TEXT PRIMARY KEY,
       type TEXT NOT NULL,
