@@ -39,11 +39,13 @@ test('recovery and crash reports', async ({ app, page }) => {
   await captureScreen(app, 'settings-crash-report');
   // The pane reads the clock while it renders. React logs the error that its boundary catches.
   await page.evaluate(() => {
-    const { clock } = window.rackside;
-    const { getTime } = clock;
-    console.error = () => Object.assign(clock, { getTime });
-    clock.getTime = () => {
-      throw new TypeError('clock failed');
+    console.error = () => {};
+    window.rackside.clock.getTime = () => {
+      const error = new TypeError('clock failed');
+      if (error.stack?.includes('CrashReportsPane')) {
+        throw error;
+      }
+      return Date.now();
     };
   });
   await app.tapButton('Close');

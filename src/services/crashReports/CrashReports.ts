@@ -33,16 +33,7 @@ export class CrashReports {
     if (!this.settings.getValues().isEnabled) {
       return null;
     }
-    const { crypto, clock } = this.core.platform;
-    const report = {
-      id: crypto.randomUUID(),
-      createdAt: clock.getTime(),
-      text: formatCrashReport(error, componentStack, this.core.servers.listRecords()),
-    };
-    return this.saveReport(report).then(
-      () => report,
-      () => null,
-    );
+    return this.saveReport(error, componentStack).catch(() => null);
   }
 
   async deleteReport(id: string): Promise<void> {
@@ -59,12 +50,19 @@ export class CrashReports {
     }
   }
 
-  private async saveReport(report: CrashReport): Promise<void> {
+  private async saveReport(error: unknown, componentStack: string): Promise<CrashReport> {
+    const { crypto, clock } = this.core.platform;
+    const report = {
+      id: crypto.randomUUID(),
+      createdAt: clock.getTime(),
+      text: formatCrashReport(error, componentStack, this.core.servers.listRecords()),
+    };
     await this.collection.saveRecord(report);
     const { items } = await this.collection.listRecords();
     await Promise.all(
       items.slice(MAX_REPORT_COUNT).map(({ id }) => this.collection.deleteRecord(id)),
     );
     await this.loadReports();
+    return report;
   }
 }
