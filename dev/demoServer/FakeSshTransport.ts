@@ -19,8 +19,6 @@ import {
 import type { DemoFault } from './demoHosts';
 import type { DemoMachine } from './DemoMachine';
 
-export { isDemoHost };
-
 const NETWORK_ERROR_CODES: Partial<Record<DemoFault, ErrorCode>> = {
   offline: 'hostUnreachable',
   unknownName: 'hostNotFound',

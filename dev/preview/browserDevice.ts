@@ -42,3 +42,16 @@ export class BrowserHttpClient extends XhrStreamClient {
     return super.sendRequest({ ...request, headers }, listener);
   }
 }
+
+const LONG_TOUCH_MS = 500;
+
+/** Unlike iOS, a browser ends a long touch with a click, which would close the menu that it opened. */
+export function suppressClickAfterLongTouch(): void {
+  let touchStartTime = 0;
+  window.addEventListener('touchstart', event => (touchStartTime = event.timeStamp));
+  window.addEventListener('touchend', event => {
+    if (event.cancelable && event.timeStamp - touchStartTime >= LONG_TOUCH_MS) {
+      event.preventDefault();
+    }
+  });
+}

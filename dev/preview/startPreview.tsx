@@ -5,7 +5,12 @@ import type { WebCrypto } from '../../src/types/crypto';
 import { BRIDGE_PATH, type HostServices, type PreviewHost } from '../bridge/hostServices';
 import { importValue } from '../bridge/marshalling';
 import { FakeDevice } from '../standIns/fakeDevice';
-import { BrowserClipboard, BrowserHttpClient, BrowserSystemActions } from './browserDevice';
+import {
+  BrowserClipboard,
+  BrowserHttpClient,
+  BrowserSystemActions,
+  suppressClickAfterLongTouch,
+} from './browserDevice';
 import { BrowserDeviceFiles } from './BrowserDeviceFiles';
 import { openBrowserStorage } from './browserStorage';
 import { IframeEditorHost } from './IframeEditorHost';
@@ -53,6 +58,7 @@ export async function startPreview(): Promise<void> {
     TerminalInput: TextareaTerminalInput,
     EditorHost: IframeEditorHost,
   };
+  suppressClickAfterLongTouch();
   window.addEventListener('error', event => platform.uncaughtErrors.emit(event.error));
 
   if (isNewDevice) {

@@ -7,7 +7,7 @@ const SWIPE_STEP_COUNT = 10;
 
 /**
  * Uses the mouse, because react-native-web reports a press only for a `click`. Chromium sends none
- * for a tap that stops a fling, and sends one to the menu's backdrop at the end of a long touch.
+ * for a tap that stops a fling.
  * React Native on iOS reads the touches themselves. Resolves the pressed point.
  */
 async function pressServerCard(app: PreviewApp, name: string) {
