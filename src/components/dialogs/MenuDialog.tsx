@@ -30,11 +30,13 @@ function getPopoverLayout(
 
 function MenuRow({ item, onPress }: { item: MenuItem; onPress(): void }): ReactNode {
   const styles = useStyles();
+  const labelColor = item.isDestructive ? 'statusError' : 'foreground';
   return (
     <Touchable
       role="menuitem"
       aria-selected={item.isChecked}
       disabled={item.isDisabled}
+      dimsWhenDisabled={!item.detail}
       onPress={onPress}
       style={styles.row}
     >
@@ -42,7 +44,7 @@ function MenuRow({ item, onPress }: { item: MenuItem; onPress(): void }): ReactN
         <Icon icon={item.icon} color={item.isDestructive ? 'statusError' : 'foregroundSecondary'} />
       )}
       <Fill>
-        <AppText color={item.isDestructive ? 'statusError' : 'foreground'} numberOfLines={2}>
+        <AppText color={item.isDisabled ? 'foregroundTertiary' : labelColor} numberOfLines={2}>
           {item.label}
         </AppText>
         {item.detail ? (

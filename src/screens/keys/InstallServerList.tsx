@@ -1,14 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
-import SearchX from 'lucide-react-native/icons/search-x';
 import ServerIcon from 'lucide-react-native/icons/server';
-import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { EmptyState, ListRow, SearchField, Separator, StatusBadge } from '../../components/ui';
+import { type ReactNode } from 'react';
+import { SearchableList } from '../../components/SearchableList';
+import { EmptyState, ListRow, StatusBadge } from '../../components/ui';
 import { useRecords } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { canInstallKeys } from '../../services/keys/KeyInstaller';
 import { isKeyUsedByServer } from '../../services/keys/keyUsage';
-import { spacing } from '../../theme';
 import type { Server } from '../../types/server';
 
 interface Props {
@@ -39,11 +36,6 @@ function ServerRow({ server, keyId, onSelect }: Props & { server: Server }): Rea
 
 export function InstallServerList({ keyId, onSelect }: Props): ReactNode {
   const servers = useRecords(useServices().servers);
-  const [query, setQuery] = useState('');
-  const searchText = query.trim().toLowerCase();
-  const matchingServers = servers.filter(({ name, hostname }) =>
-    `${name} ${hostname}`.toLowerCase().includes(searchText),
-  );
   if (servers.length === 0) {
     return (
       <EmptyState
@@ -54,35 +46,12 @@ export function InstallServerList({ keyId, onSelect }: Props): ReactNode {
     );
   }
   return (
-    <>
-      <SearchField
-        placeholder="Search servers"
-        value={query}
-        onChangeText={setQuery}
-        style={styles.search}
-      />
-      {matchingServers.length === 0 ? (
-        <EmptyState
-          icon={SearchX}
-          tone="neutral"
-          title="No matching servers"
-          message="Try another name or hostname."
-        />
-      ) : (
-        <FlashList
-          data={matchingServers}
-          keyExtractor={server => server.id}
-          renderItem={({ item }) => <ServerRow server={item} keyId={keyId} onSelect={onSelect} />}
-          ItemSeparatorComponent={Separator}
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-        />
-      )}
-    </>
+    <SearchableList
+      pluralNoun="servers"
+      items={servers}
+      getKey={server => server.id}
+      getSearchText={({ name, hostname }) => `${name} ${hostname}`}
+      renderRow={server => <ServerRow server={server} keyId={keyId} onSelect={onSelect} />}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  search: { marginHorizontal: spacing.lg, marginTop: spacing.lg, marginBottom: spacing.sm },
-});

@@ -7,6 +7,7 @@ import { hasUnknownOutcome } from '../../services/batch/batchRuns';
 import { classifyStep, type StepDraft } from '../../services/batch/stepDraft';
 import type { BatchPlan, BatchResult, BatchStep } from '../../types/batchRun';
 import { AppError } from '../../utils/errors/AppError';
+import { waitForDelay } from '../../utils/waitForDelay';
 import { DOUBLE_TAP_INTERVAL_MS } from './useDoubleTapGuard';
 
 interface PlanOrigin {
@@ -59,7 +60,7 @@ export function useStartBatch(
       }
       // The buttons of two dialogs overlap, so one double tap would answer both.
       if (followsDialog) {
-        await new Promise<void>(resolve => setTimeout(resolve, DOUBLE_TAP_INTERVAL_MS));
+        await waitForDelay(DOUBLE_TAP_INTERVAL_MS);
       }
       followsDialog = true;
       const { script: command, language } = step;

@@ -1,3 +1,4 @@
+import { waitForDelay } from '../../utils/waitForDelay';
 import {
   MAX_OUTGOING_LENGTH,
   prepareOutgoingText,
@@ -53,7 +54,7 @@ function truncateOutput(text: string, maxLength: number, keptPart: Probe['keptPa
 
 /** Redacting every output in one task would block touches and rendering for seconds. */
 async function redactInNewTask(text: string): Promise<string> {
-  await new Promise<void>(resolve => setTimeout(resolve, 0));
+  await waitForDelay(0);
   return prepareOutgoingText(text, Infinity).text;
 }
 

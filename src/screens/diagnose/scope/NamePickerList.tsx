@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { EmptyState, ListRow, SearchField, Separator, StatusBadge } from '../../../components/ui';
-import { spacing, type Tone } from '../../../theme';
+import { type ReactNode } from 'react';
+import { SearchableList } from '../../../components/SearchableList';
+import { EmptyState, ListRow, StatusBadge } from '../../../components/ui';
+import { type Tone } from '../../../theme';
 
 export interface NameOption {
   name: string;
@@ -18,11 +17,6 @@ interface Props {
 }
 
 export function NamePickerList({ pluralNoun, options, onSelect }: Props): ReactNode {
-  const [query, setQuery] = useState('');
-  const searchText = query.trim().toLowerCase();
-  const matchingOptions = options.filter(({ name, description }) =>
-    `${name} ${description}`.toLowerCase().includes(searchText),
-  );
   if (options.length === 0) {
     return (
       <EmptyState
@@ -34,42 +28,19 @@ export function NamePickerList({ pluralNoun, options, onSelect }: Props): ReactN
     );
   }
   return (
-    <>
-      <SearchField
-        placeholder={`Search ${pluralNoun}`}
-        value={query}
-        onChangeText={setQuery}
-        style={styles.search}
-      />
-      {matchingOptions.length === 0 ? (
-        <EmptyState
-          icon={SearchX}
-          tone="neutral"
-          title={`No matching ${pluralNoun}`}
-          message="Try another name."
-        />
-      ) : (
-        <FlashList
-          data={matchingOptions}
-          keyExtractor={option => option.name}
-          renderItem={({ item: { name, description, badge } }) => (
-            <ListRow
-              title={name}
-              subtitle={description || undefined}
-              accessory={badge && <StatusBadge {...badge} hasDot />}
-              onPress={() => onSelect(name)}
-            />
-          )}
-          ItemSeparatorComponent={Separator}
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
+    <SearchableList
+      pluralNoun={pluralNoun}
+      items={options}
+      getKey={option => option.name}
+      getSearchText={({ name, description }) => `${name} ${description}`}
+      renderRow={({ name, description, badge }) => (
+        <ListRow
+          title={name}
+          subtitle={description || undefined}
+          accessory={badge && <StatusBadge {...badge} hasDot />}
+          onPress={() => onSelect(name)}
         />
       )}
-    </>
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  search: { margin: spacing.lg, marginBottom: spacing.sm },
-});

@@ -1,18 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import PlugZap from 'lucide-react-native/icons/plug-zap';
 import type { ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
-import {
-  AppText,
-  Button,
-  ErrorNotice,
-  Fill,
-  Notice,
-  Row,
-  Section,
-  Spinner,
-} from '../../../components/ui';
+import { TestButton } from '../../../components/TestButton';
+import { ErrorNotice, Notice, Section } from '../../../components/ui';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { hasErrorCode } from '../../../utils/errors/AppError';
 import { OpenSettingsButton } from '../OpenSettingsButton';
@@ -48,21 +39,13 @@ export function ConnectionTestSection({ editor }: { editor: ServerEditor }): Rea
           {hasErrorCode(state.error, 'localNetworkDenied') && <OpenSettingsButton />}
         </ErrorNotice>
       )}
-      {state.status === 'running' ? (
-        <Row>
-          <Spinner />
-          <Fill>
-            <AppText color="foregroundSecondary">Connecting…</AppText>
-          </Fill>
-          <Button label="Stop" accessibilityLabel="Stop test" onPress={cancelTest} />
-        </Row>
-      ) : (
-        <Button
-          label="Test connection"
-          icon={PlugZap}
-          onPress={() => startTest().catch(dialogs.showError)}
-        />
-      )}
+      <TestButton
+        label="Test connection"
+        progressText="Connecting…"
+        isRunning={state.status === 'running'}
+        onStart={() => startTest().catch(dialogs.showError)}
+        onStop={cancelTest}
+      />
     </Section>
   );
 }

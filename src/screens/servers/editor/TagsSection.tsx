@@ -1,11 +1,12 @@
 import { useMemo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
+import { TagChips } from '../../../components/TagChips';
 import { FormTextField, Section } from '../../../components/ui';
 import { useRecords } from '../../../hooks/useRecords';
 import { useServices } from '../../../hooks/useServices';
 import { splitTags } from '../../../services/servers/fieldSchemas';
 import { listTags } from '../../../services/servers/serverList';
-import { TagChips } from '../TagChips';
+import { toggleItem } from '../../../utils/toggleItem';
 import type { EditorForm } from './useServerEditor';
 
 export function TagsSection({ form }: { form: EditorForm }): ReactNode {
@@ -25,8 +26,11 @@ export function TagsSection({ form }: { form: EditorForm }): ReactNode {
         <TagChips
           tags={knownTags}
           selectedTags={selectedTags}
-          onChange={tags =>
-            form.setValue('tags', tags.join(', '), { shouldDirty: true, shouldValidate: true })
+          onToggle={tag =>
+            form.setValue('tags', toggleItem(selectedTags, tag).join(', '), {
+              shouldDirty: true,
+              shouldValidate: true,
+            })
           }
         />
       )}

@@ -2,10 +2,11 @@ import ListFilter from 'lucide-react-native/icons/list-filter';
 import Tag from 'lucide-react-native/icons/tag';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { TagChips } from '../../../components/TagChips';
 import { IconButton, Row, SearchField, SegmentedControl } from '../../../components/ui';
 import { useLayout } from '../../../hooks/useLayout';
 import { spacing } from '../../../theme';
-import { TagChips } from '../TagChips';
+import { toggleItem } from '../../../utils/toggleItem';
 import type { ServerFilters } from './useServerFilters';
 
 /** In a narrower window, the filter button would cut the placeholder off. */
@@ -73,7 +74,7 @@ export function FilterBar({ filters }: { filters: ServerFilters }): ReactNode {
         <TagChips
           tags={filters.allTags}
           selectedTags={filters.selectedTags}
-          onChange={filters.setSelectedTags}
+          onToggle={tag => filters.setSelectedTags(toggleItem(filters.selectedTags, tag))}
         />
       )}
     </View>

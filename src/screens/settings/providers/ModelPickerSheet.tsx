@@ -1,19 +1,10 @@
 import Boxes from 'lucide-react-native/icons/boxes';
 import { useEffect, useReducer, useState, type ReactNode } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
-import {
-  EmptyState,
-  ErrorState,
-  LoadingState,
-  RadioRow,
-  SearchField,
-  Separator,
-  Sheet,
-} from '../../../components/ui';
+import { SearchableList } from '../../../components/SearchableList';
+import { ErrorState, LoadingState, RadioRow, Sheet } from '../../../components/ui';
 import { useServices } from '../../../hooks/useServices';
 import { getOrigin } from '../../../services/ai/providers/baseUrl';
 import type { ProviderForm } from '../../../services/ai/providers/providerForm';
-import { spacing } from '../../../theme';
 
 interface Props {
   form: ProviderForm;
@@ -26,7 +17,6 @@ function ModelList({ form, providerId, onSelect }: Props): ReactNode {
   const { aiProviders } = useServices();
   const [result, setResult] = useState<{ models: string[] } | { error: unknown } | null>(null);
   const [attemptCount, reloadModels] = useReducer((count: number) => count + 1, 0);
-  const [query, setQuery] = useState('');
 
   useEffect(() => {
     const controller = new AbortController();
@@ -44,40 +34,17 @@ function ModelList({ form, providerId, onSelect }: Props): ReactNode {
   if ('error' in result) {
     return <ErrorState error={result.error} onRetry={reloadModels} />;
   }
-  const matchingModels = result.models.filter(model =>
-    model.toLowerCase().includes(query.trim().toLowerCase()),
-  );
   return (
-    <>
-      <SearchField
-        placeholder="Search models"
-        value={query}
-        onChangeText={setQuery}
-        style={styles.search}
-      />
-      {matchingModels.length === 0 ? (
-        <EmptyState
-          icon={Boxes}
-          tone="neutral"
-          title="No models found"
-          message="Close this list and type the model’s name instead."
-        />
-      ) : (
-        <FlatList
-          data={matchingModels}
-          keyExtractor={model => model}
-          keyboardShouldPersistTaps="handled"
-          ItemSeparatorComponent={Separator}
-          renderItem={({ item: model }) => (
-            <RadioRow
-              title={model}
-              isChecked={model === form.model}
-              onPress={() => onSelect(model)}
-            />
-          )}
-        />
+    <SearchableList
+      pluralNoun="models"
+      items={result.models}
+      noMatchMessage="Close this list and type the model’s name instead."
+      getKey={model => model}
+      getSearchText={model => model}
+      renderRow={model => (
+        <RadioRow title={model} isChecked={model === form.model} onPress={() => onSelect(model)} />
       )}
-    </>
+    />
   );
 }
 
@@ -95,7 +62,3 @@ export function ModelPickerSheet(props: Props): ReactNode {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { margin: spacing.lg, marginBottom: spacing.sm },
-});

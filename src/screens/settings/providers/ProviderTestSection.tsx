@@ -1,17 +1,8 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import PlugZap from 'lucide-react-native/icons/plug-zap';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
-import {
-  AppText,
-  Button,
-  ErrorNotice,
-  Fill,
-  Notice,
-  Row,
-  Section,
-  Spinner,
-} from '../../../components/ui';
+import { TestButton } from '../../../components/TestButton';
+import { ErrorNotice, Notice, Section } from '../../../components/ui';
 import { useServices } from '../../../hooks/useServices';
 import type { ProviderForm } from '../../../services/ai/providers/providerForm';
 import { formatDuration } from '../../../utils/format';
@@ -70,17 +61,13 @@ export function ProviderTestSection({ form, providerId }: Props): ReactNode {
         />
       )}
       {test.status === 'failed' && <ErrorNotice error={test.error} />}
-      {test.status === 'running' ? (
-        <Row>
-          <Spinner />
-          <Fill>
-            <AppText color="foregroundSecondary">Waiting for the model…</AppText>
-          </Fill>
-          <Button label="Stop" onPress={cancelTest} />
-        </Row>
-      ) : (
-        <Button label="Test provider" icon={PlugZap} onPress={() => form.handleSubmit(runTest)()} />
-      )}
+      <TestButton
+        label="Test provider"
+        progressText="Waiting for the model…"
+        isRunning={test.status === 'running'}
+        onStart={form.handleSubmit(runTest)}
+        onStop={cancelTest}
+      />
     </Section>
   );
 }

@@ -1,6 +1,7 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
+import { TagChips } from '../../../components/TagChips';
 import { Button, Card, EmptyState, Fill, SearchField, Separator } from '../../../components/ui';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { revertSmartPunctuation } from '../../../services/editor/text/smartPunctuation';
@@ -9,7 +10,6 @@ import { searchSnippets } from '../../../services/snippets/snippetList';
 import { spacing } from '../../../theme';
 import type { Snippet } from '../../../types/snippet';
 import { toggleItem } from '../../../utils/toggleItem';
-import { TagChips } from '../TagChips';
 import { SelectionBar } from './SelectionBar';
 import { SnippetRow } from './SnippetRow';
 import type { SnippetActions } from './useSnippetActions';

@@ -3,6 +3,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import ServerIcon from 'lucide-react-native/icons/server';
 import { useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
+import { TagChips } from '../../../components/TagChips';
 import {
   Button,
   Card,
@@ -18,7 +19,6 @@ import { useAppNavigation } from '../../../navigation/routes';
 import { listTags, searchServers } from '../../../services/servers/serverList';
 import { spacing } from '../../../theme';
 import type { Server } from '../../../types/server';
-import { TagChips } from '../TagChips';
 
 interface Props {
   servers: Server[];

@@ -1,6 +1,7 @@
 import { hash as writeBcryptHash } from 'bcrypt-pbkdf';
 import { concatenateBytes, encodeUtf8 } from '../../../utils/bytes';
 import { AppError } from '../../../utils/errors/AppError';
+import { waitForDelay } from '../../../utils/waitForDelay';
 import type { ImportContext, KeyCrypto } from './types';
 import { encodeFields } from './wireFormat';
 
@@ -57,7 +58,7 @@ export async function deriveBcryptKey(
   for (let blockIndex = 0; blockIndex < blockCount; blockIndex += 1) {
     let roundSalt = concatenateBytes([salt, encodeFields([blockIndex + 1])]);
     for (let roundIndex = 0; roundIndex < roundCount; roundIndex += 1) {
-      await new Promise<void>(resolve => setTimeout(resolve, 0));
+      await waitForDelay(0);
       const roundHash = new Uint8Array(BCRYPT_HASH_BYTES);
       writeBcryptHash(passphraseDigest, calculateDigest(crypto, 'sha512', roundSalt), roundHash);
       // The blocks are interleaved in the output, byte by byte.

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Chip } from '../../components/ui';
-import { spacing } from '../../theme';
+import { Chip } from './ui';
+import { spacing } from '../theme';
 
 interface Props {
   tags: string[];
