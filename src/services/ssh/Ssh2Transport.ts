@@ -2,7 +2,7 @@ import type { SshConnection, SshConnectOptions, SshEndpoint, SshTransport } from
 import { Ssh2Login, type Ssh2Settings } from './ssh2/Ssh2Login';
 
 /** Output that is in flight at Ctrl+C must still be parsed. ssh2's 2 MB default is 3 s of that. */
-const SHELL_WINDOW_BYTES = 128 * 1024;
+const SHELL_WINDOW_BYTES = 64 * 1024;
 /** Long enough for three lost SYN packets on a mobile network. */
 const CONNECT_TIMEOUT_MS = 15_000;
 /** Long enough for two lost SYN packets. The server list waits for many of these checks. */

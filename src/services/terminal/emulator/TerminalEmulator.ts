@@ -6,6 +6,7 @@ import { ListenerSet } from '../../../utils/ListenerSet';
 import { answerColorQueries } from './colorQueries';
 import { observeExtraModes, type ExtraModes } from './extraModes';
 import { limitRepeatCounts } from './repeatLimits';
+import { WriteQueue } from './WriteQueue';
 
 export const SCROLLBACK_LINE_COUNT = 10_000;
 
@@ -41,6 +42,7 @@ export class TerminalEmulator {
   readonly subscribeToChanges = this.changeListeners.subscribe;
 
   private readonly buffers: IBufferNamespace;
+  private readonly writeQueue: WriteQueue;
   private pendingByteCount = 0;
   private isPaused = false;
 
@@ -62,6 +64,7 @@ export class TerminalEmulator {
     answerColorQueries(this.xterm, options.getTheme);
     this.xterm.onData(data => options.onInput(data));
     this.xterm.onWriteParsed(() => this.reportChange());
+    this.writeQueue = new WriteQueue(this.xterm);
   }
 
   get buffer(): IBuffer {
@@ -89,7 +92,7 @@ export class TerminalEmulator {
     this.pendingByteCount += bytes.length;
     for (let offset = 0; offset < bytes.length; offset += WRITE_SLICE_BYTES) {
       const slice = bytes.subarray(offset, offset + WRITE_SLICE_BYTES);
-      this.xterm.write(slice, () => {
+      this.writeQueue.enqueueWrite(slice, () => {
         this.pendingByteCount -= slice.length;
         this.updateBackpressure();
       });
@@ -99,7 +102,7 @@ export class TerminalEmulator {
 
   /** Resolves when `text` and all output before it have been parsed. */
   writeText(text: string): Promise<void> {
-    return new Promise(resolve => this.xterm.write(text, resolve));
+    return new Promise(resolve => this.writeQueue.enqueueWrite(text, resolve));
   }
 
   /** Text goes through xterm.js, which then parses the echo without waiting for a timer. */
