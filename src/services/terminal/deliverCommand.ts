@@ -1,4 +1,5 @@
 import { AppError } from '../../utils/errors/AppError';
+import { waitForDelay } from '../../utils/waitForDelay';
 import {
   assertCommandFitsShell,
   assertCommandIsVisible,
@@ -51,7 +52,7 @@ async function waitForEmptyPrompt(session: TerminalSession): Promise<void> {
     } else if (status !== 'starting') {
       return;
     }
-    await new Promise(resolve => setTimeout(resolve, POLL_INTERVAL_MS));
+    await waitForDelay(POLL_INTERVAL_MS);
   }
 }
 

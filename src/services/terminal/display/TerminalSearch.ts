@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { escapeRegExp } from '../../../utils/escapeRegExp';
+import { waitForDelay } from '../../../utils/waitForDelay';
 import { mapTextToCells, readLogicalLine, readLogicalLines } from '../emulator/bufferText';
 import { LineAnchor } from '../emulator/LineAnchor';
 import type { TerminalEmulator } from '../emulator/TerminalEmulator';
@@ -129,7 +130,7 @@ export class TerminalSearch {
     for (let batchIndex = 0; batchIndex < lineCount;) {
       batchIndex = this.scanBatch(batchIndex, anchor.lineOffset, matches);
       matches.splice(0, matches.length - MAX_MATCH_COUNT);
-      await new Promise(resolve => setTimeout(resolve, 0));
+      await waitForDelay(0);
       if (this.pattern !== pattern) {
         anchor.dispose();
         return false;
