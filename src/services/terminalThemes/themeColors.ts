@@ -61,6 +61,19 @@ export function chooseSelectionColor(
   return colord(background).mix(foreground, 0.2).toHex();
 }
 
+/** Returns `color`, unless it is hard to read on `background` and `alternativeColor` is not. */
+export function chooseReadableColor(
+  background: string,
+  color: string,
+  alternativeColor: string,
+): string {
+  return (
+    [color, alternativeColor].find(
+      candidate => colord(candidate).contrast(background) >= MIN_TEXT_CONTRAST,
+    ) ?? color
+  );
+}
+
 /** Returns the colours that are hard to read on the background. Black and white may be faint. */
 export function listLowContrastColors(theme: TerminalTheme): ColorKey[] {
   const getContrast = (key: ColorKey): number =>

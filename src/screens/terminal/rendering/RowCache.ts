@@ -1,9 +1,8 @@
 import type { SkCanvas, SkPicture } from '@shopify/react-native-skia';
 import { getColumnX, roundToPixel, type Grid } from '../../../services/terminal/display/grid';
+import { hasBackground, resolveRunColors } from '../../../services/terminal/display/runColors';
 import {
-  BOLD_FLAG,
   DIM_FLAG,
-  INVERSE_FLAG,
   INVISIBLE_FLAG,
   OVERLINE_FLAG,
   STRIKETHROUGH_FLAG,
@@ -11,40 +10,16 @@ import {
   type StyledRow,
   type StyledRun,
 } from '../../../services/terminal/display/styledRow';
-import { DEFAULT_COLOR, resolveColor } from '../../../services/terminal/emulator/palette';
 import type { TerminalTheme } from '../../../types/terminalTheme';
 import { recordPicture, setOpacity, type Brush } from './Brush';
 import type { GlyphPainter } from './GlyphPainter';
 
 const DIM_OPACITY = 0.6;
-const BLACK_INDEX = 0;
-const BRIGHT_BLACK_INDEX = 8;
 
 /** Two layers, so that a selection lies over the backgrounds and under the text. */
 export interface RowPictures {
   background: SkPicture | null;
   text: SkPicture;
-}
-
-function hasBackground({ background, flags }: StyledRun): boolean {
-  return background !== DEFAULT_COLOR || (flags & INVERSE_FLAG) !== 0;
-}
-
-function resolveRunColors(
-  run: StyledRun,
-  theme: TerminalTheme,
-): { text: string; background: string } {
-  // Programs such as htop use bold black to mean grey.
-  const color =
-    run.foreground === BLACK_INDEX && run.flags & BOLD_FLAG && !hasBackground(run)
-      ? BRIGHT_BLACK_INDEX
-      : run.foreground;
-  const foreground = color === DEFAULT_COLOR ? theme.foreground : resolveColor(color, theme);
-  const background =
-    run.background === DEFAULT_COLOR ? theme.background : resolveColor(run.background, theme);
-  return run.flags & INVERSE_FLAG
-    ? { text: background, background: foreground }
-    : { text: foreground, background };
 }
 
 /** Records each distinct row once, and keeps its pictures while it is in view. */
