@@ -34,7 +34,7 @@ export function FieldRow({ form, names, children }: Props): ReactNode {
 export const fieldWidths = StyleSheet.create({
   wide: { flex: 1 },
   osFamily: { width: 120 },
-  port: { width: 84 },
+  port: { width: 96 },
   half: { flexGrow: 1, flexBasis: 150 },
   macAddress: { flexGrow: 1, flexBasis: 162 },
   ipAddress: { flexGrow: 1, flexBasis: 146 },
