@@ -30,13 +30,13 @@ function readKeyFile(keyPath: string, publicKey: Buffer | string): KeyFile {
   };
 }
 
-export function generateWithSshKeygen(options: string, passphrase = '', comment = 'ada@laptop') {
+export function generateWithSshKeygen(options: string, passphrase = '', comment = 'admin@laptop') {
   const keyPath = createKeyPath();
   runProgram('ssh-keygen', [...options.split(' '), '-N', passphrase, '-C', comment, '-f', keyPath]);
   return readKeyFile(keyPath, fs.readFileSync(`${keyPath}.pub`));
 }
 
-export function generateWithPuttygen(options: string, passphrase = '', comment = 'ada@laptop') {
+export function generateWithPuttygen(options: string, passphrase = '', comment = 'admin@laptop') {
   const keyPath = createKeyPath();
   const passphrasePath = `${keyPath}.passphrase`;
   fs.writeFileSync(passphrasePath, passphrase);

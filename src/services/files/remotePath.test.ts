@@ -12,25 +12,25 @@ test.each([
   ['"/srv/my site"', '/srv/my site'],
   ['logs', '/srv/app/logs'],
   ['../../..', '/'],
-  ['~', '/home/ada'],
-  ['~/.ssh', '/home/ada/.ssh'],
+  ['~', '/home/admin'],
+  ['~/.ssh', '/home/admin/.ssh'],
   ['back\\slash', '/srv/app/back\\slash'],
 ])('the typed path %j is %s', (text, expectedPath) => {
-  expect(parseTypedPath(text, '/srv/app', '/home/ada')).toBe(expectedPath);
+  expect(parseTypedPath(text, '/srv/app', '/home/admin')).toBe(expectedPath);
 });
 
 test.each([
   ['C:\\Program Files\\', '/C:/Program Files'],
   ['D:', '/D:'],
   ['..\\Public', '/C:/Users/Public'],
-  ['~\\Desktop', '/C:/Users/ada/Desktop'],
+  ['~\\Desktop', '/C:/Users/admin/Desktop'],
 ])('on Windows, the typed path %j is %s', (text, expectedPath) => {
-  expect(parseTypedPath(text, '/C:/Users/ada', '/C:/Users/ada')).toBe(expectedPath);
+  expect(parseTypedPath(text, '/C:/Users/admin', '/C:/Users/admin')).toBe(expectedPath);
 });
 
 test.each([
   ['/C:', 'C:\\'],
-  ['/C:/Users/ada', 'C:\\Users\\ada'],
+  ['/C:/Users/admin', 'C:\\Users\\admin'],
   ['/etc/nginx', '/etc/nginx'],
 ])('%s is shown as %s', (path, expectedText) => {
   expect(formatRemotePath(path)).toBe(expectedText);

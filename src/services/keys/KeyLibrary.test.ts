@@ -27,10 +27,10 @@ test('numbers default labels', async () => {
 
 test.each([
   ['id_work', 'id_work'],
-  [undefined, 'ada@laptop'],
+  [undefined, 'admin@laptop'],
 ])('labels a key with a comment and fileName %s as %s', async (fileName, expectedLabel) => {
   const { keys, platform } = await createTestServices();
-  const { privateKey } = await platform.sshKeyCodec.generateKey('ada@laptop');
+  const { privateKey } = await platform.sshKeyCodec.generateKey('admin@laptop');
 
   const { label } = await keys.importKey({ text: privateKey, fileName });
 

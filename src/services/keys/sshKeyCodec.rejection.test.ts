@@ -93,7 +93,7 @@ describeIfAvailable(['ssh-keygen', 'openssl', 'puttygen'], 'generated files', ()
 
   test('recognises an OpenSSH certificate', () => {
     const { path } = generateWithSshKeygen('-t ed25519');
-    runProgram('ssh-keygen', ['-s', path, '-I', 'ada', `${path}.pub`]);
+    runProgram('ssh-keygen', ['-s', path, '-I', 'admin', `${path}.pub`]);
 
     return expectRejection(fs.readFileSync(`${path}-cert.pub`, 'utf8'), 'keyIsCertificate');
   });

@@ -242,7 +242,7 @@ describeIfAvailable(['ssh-keygen', 'openssl', 'puttygen'], 'importKey', () => {
       ['mail quoting', text => text.replace(/^/gm, '> ')],
       ['a code fence', text => `\`\`\`pem\n${text}\`\`\``],
       ['typographic dashes', text => text.replaceAll('--', '—').replaceAll('-', '–')],
-      ['surrounding prose', text => `Hi Ada: here it is\n\n${text}\nRegards - Nina`],
+      ['surrounding prose', text => `Hi team: here it is\n\n${text}\nRegards - IT`],
       ['its public key', text => `${keyFile.publicKey}\n${text}`],
     ])('imports with %s', (_name, reformat) =>
       expectImportToMatch(keyFile, reformat(keyFile.text)),
